@@ -1,0 +1,31 @@
+#!/usr/bin/env node
+import { readdirSync } from "node:fs";
+import { program } from "commander";
+import { OperatorError } from "../server/platform/operatorError.js";
+
+const COMMANDS = new URL("../server/commands/", import.meta.url);
+
+program
+  .name("school-portal")
+  .showHelpAfterError()
+  .addHelpText(
+    "after",
+    `
+Settings, as environment variables:
+  PORT          port to listen on (8080)
+  HOST          address to listen on (127.0.0.1; use 0.0.0.0 for the school's network)
+  DATA_DIR      folder for the database and media (./data, or ./data-demo for the demo)
+  DATABASE_URL  a PostgreSQL address, to use in place of SQLite
+  PUBLIC_URL    the address that people open, such as https://portal.sekolah.sch.id
+  SENTRY_DSN    where the app sends crash reports (none are sent without it)`,
+  );
+
+for (const file of readdirSync(COMMANDS)) (await import(new URL(file, COMMANDS))).register(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A system error, such as a missing file or a refused connection, already names its cause.
+  console.error(error instanceof OperatorError || error.syscall ? error.message : error);
+  process.exit(1);
+}

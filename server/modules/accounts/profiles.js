@@ -1,0 +1,65 @@
+import { randomUUID } from "node:crypto";
+import { z } from "zod";
+import { ROLES } from "../../../rules/roles.js";
+import { isUniqueViolation } from "../../platform/database/faults.js";
+import { insertAll, inTransaction } from "../../platform/database/queries.js";
+import { enrol } from "./enrolments.js";
+import { refuse } from "./refusals.js";
+
+export const profileReply = z.object({
+  id: z.string(),
+  authId: z.string().nullable(),
+  name: z.string(),
+  role: z.enum(ROLES),
+  email: z.string().nullable(),
+  studentNumber: z.string().nullable(),
+  employeeNumber: z.string().nullable(),
+  classId: z.string().nullable(),
+  className: z.string().nullable(),
+  avatarUrl: z.string().nullable(),
+  active: z.boolean(),
+  canAudit: z.boolean(),
+  passcodeIssued: z.boolean().nullable(),
+});
+
+export const selectProfiles = (db) =>
+  db
+    .selectFrom("profiles")
+    .leftJoin("accounts", "accounts.id", "profiles.authId")
+    .leftJoin("classes", "classes.id", "profiles.classId")
+    .selectAll("profiles")
+    .select(["email", "passcodeIssued", "passcodeResetAt", "classes.name as className"]);
+
+export const readProfile = (db, id) => selectProfiles(db).where("profiles.id", "=", id).executeTakeFirst();
+
+/** For `.catch`: says which sign-in name a write collided on. */
+export function explainTakenName(error) {
+  if (!isUniqueViolation(error)) throw error;
+  throw error.message.includes("email") ? refuse.emailTaken() : refuse.studentNumberTaken();
+}
+
+/** Adds people with their accounts. Each needs a name, a role and a `passcodeHash`. Returns the profile rows. */
+export function addPeople(db, people, now) {
+  const profiles = people.map((person) => ({
+    id: randomUUID(),
+    authId: randomUUID(),
+    name: person.name,
+    role: person.role,
+    studentNumber: person.studentNumber ?? null,
+    employeeNumber: person.employeeNumber ?? null,
+    classId: (person.role === "student" && person.classId) || null,
+    createdAt: now,
+  }));
+  const accounts = people.map(({ email, passcodeHash, passcodeIssued = true }, index) => ({
+    id: profiles[index].authId,
+    email: email ?? null,
+    passcodeHash,
+    passcodeIssued,
+  }));
+  return inTransaction(db, async (trx) => {
+    await insertAll(trx, "accounts", accounts);
+    await insertAll(trx, "profiles", profiles);
+    await enrol(trx, profiles, now);
+    return profiles;
+  }).catch(explainTakenName);
+}

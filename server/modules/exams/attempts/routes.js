@@ -1,0 +1,89 @@
+import { z } from "zod";
+import { isRunning } from "../../../../rules/examAccess.js";
+import { EXAM_LIMITS } from "../../../../rules/examLimits.js";
+import { answerInput } from "../../../../rules/inputs/exams.js";
+import { found } from "../../../platform/refusals.js";
+import { refuse } from "../refusals.js";
+import { attemptReply, attemptStatus } from "../replies.js";
+import { createAnswerWriter } from "./answerWriter.js";
+import { finishAttempts, finishOverdue } from "./finishing.js";
+import { lockAttempts, selectAttempts } from "./rows.js";
+import { startAttempt } from "./starting.js";
+import { describeAttempt } from "./view.js";
+
+const allow = ["student"];
+const answers = z.array(answerInput).max(EXAM_LIMITS.questions);
+
+export function attemptRoutes(route, { db }, announcer) {
+  const writeAnswers = createAnswerWriter(db);
+
+  const ownAttempt = async (caller, id) =>
+    found(await selectAttempts(db).where("attempts.id", "=", id).where("studentId", "=", caller.id).executeTakeFirst());
+
+  async function open({ caller, now }, id) {
+    let attempt = await ownAttempt(caller, id);
+    if (isRunning(attempt) && now >= attempt.deadline) {
+      await finishOverdue(db, announcer, now);
+      attempt = await ownAttempt(caller, id);
+    }
+    if (isRunning(attempt) && attempt.deviceId !== caller.deviceId) throw refuse.otherDevice();
+    return describeAttempt(db, attempt, now);
+  }
+
+  async function save({ caller, params, body, now }) {
+    const { attempt, reason, keptAside } = await writeAnswers({ attemptId: params.id, caller, answers: body.answers, now });
+    announcer.toMonitors([attempt]);
+    if (reason === "other_device" && isRunning(attempt)) throw refuse.otherDevice({ details: { keptAside } });
+    return { ...attempt, serverTime: now, keptAside };
+  }
+
+  route(
+    "POST /exams/:id/attempts",
+    {
+      summary: "Start the caller's one attempt, or return it",
+      allow,
+      body: z.object({ accessToken: z.string().max(50) }),
+      reply: attemptReply,
+    },
+    async (request) => {
+      const attempt = await open(request, await startAttempt(db, request));
+      announcer.toMonitors([attempt]);
+      return attempt;
+    },
+  );
+
+  route("GET /attempts/:id", { summary: "Resume an attempt, or read its result", allow, reply: attemptReply }, (request) =>
+    open(request, request.params.id),
+  );
+
+  route(
+    "PUT /attempts/:id/answers",
+    {
+      summary: "Store answers. Those that can no longer count are kept aside for the teacher",
+      allow,
+      body: z.object({ answers }),
+      reply: attemptStatus.extend({ keptAside: z.number() }),
+    },
+    save,
+  );
+
+  route(
+    "POST /attempts/:id/submit",
+    { summary: "Store any last answers and submit. Safe to repeat", allow, body: z.object({ answers: answers.default([]) }), reply: attemptReply },
+    async (request) => {
+      const { caller, params, body, now } = request;
+      if (body.answers.length) await save(request);
+      const submitted = await db.transaction().execute(async (trx) => {
+        const [attempt] = await lockAttempts(trx, [params.id]);
+        found(attempt?.studentId === caller.id);
+        if (isRunning(attempt) && now < attempt.deadline) {
+          if (attempt.deviceId !== caller.deviceId) throw refuse.otherDevice();
+          if (attempt.state === "locked") throw refuse.attemptLocked();
+        }
+        return (await finishAttempts(trx, [attempt], { now, endedBy: "student" }))[0] ?? attempt;
+      });
+      announcer.toMonitors([submitted]);
+      return describeAttempt(db, submitted, now);
+    },
+  );
+}

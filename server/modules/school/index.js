@@ -1,0 +1,1 @@
+export { readSchool, writeSchool } from "./settings.js";
