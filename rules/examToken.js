@@ -7,4 +7,7 @@ export const normaliseToken = (typed) => typed.replace(/\s/g, "").toUpperCase();
 
 /** `randomBelow(n)` gives a whole number from 0 to n − 1. */
 export const makeToken = (randomBelow) =>
-  Array.from({ length: TOKEN_LENGTH }, () => TOKEN_ALPHABET[randomBelow(TOKEN_ALPHABET.length)]).join("");
+  Array.from(
+    { length: TOKEN_LENGTH },
+    () => TOKEN_ALPHABET[randomBelow(TOKEN_ALPHABET.length)],
+  ).join("");

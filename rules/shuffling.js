@@ -21,7 +21,10 @@ function passageGroups(questions) {
 function shuffledOptions(question, randomBelow) {
   const indexes = question.options.map((_, index) => index);
   const isPinned = (index) => question.pinnedOptions.includes(index);
-  const free = shuffled(indexes.filter((index) => !isPinned(index)), randomBelow);
+  const free = shuffled(
+    indexes.filter((index) => !isPinned(index)),
+    randomBelow,
+  );
   return indexes.map((index) => (isPinned(index) ? index : free.pop()));
 }
 

@@ -32,7 +32,10 @@ async function createPlatform(app, config, clock) {
   const { log } = app;
   const { db, pool } = await openStorage(config, log);
   // Expiry is checked against the passed clock, not by the library.
-  await app.register(jwt, { secret: await secretNamed(db, "accessToken"), verify: { ignoreExpiration: true } });
+  await app.register(jwt, {
+    secret: await secretNamed(db, "accessToken"),
+    verify: { ignoreExpiration: true },
+  });
   const callers = createCallers({ db, jwt: app.jwt });
   const realtime = await createRealtime({ httpServer: app.server, pool, callers, clock, log });
   const scheduler = createScheduler({ db, clock, log });
@@ -42,13 +45,27 @@ async function createPlatform(app, config, clock) {
     await scheduler.stop();
     await db.destroy();
   });
-  return { db, config, clock, log, callers, realtime, scheduler, mediaPurposes: new Map(), declaredRoutes: [] };
+  return {
+    db,
+    config,
+    clock,
+    log,
+    callers,
+    realtime,
+    scheduler,
+    mediaPurposes: new Map(),
+    declaredRoutes: [],
+  };
 }
 
 async function mountApi(api, platform) {
   guardRoutes(api, platform);
   await api.register(multipart);
-  await api.register(compress, { threshold: 8192, encodings: ["gzip"], globalDecompression: false });
+  await api.register(compress, {
+    threshold: 8192,
+    encodings: ["gzip"],
+    globalDecompression: false,
+  });
   const route = routeDeclarer(api);
   for (const { mount } of await importFromModules("plugin.js")) await mount(route, platform, api);
   mediaRoutes(route, platform);

@@ -12,7 +12,12 @@ export const profileFields = z.object({
   name: text(120),
   role: z.enum(ROLES),
   email: blankable(email),
-  studentNumber: blankable(z.string().trim().regex(/^[\w./-]{1,30}$/)),
+  studentNumber: blankable(
+    z
+      .string()
+      .trim()
+      .regex(/^[\w./-]{1,30}$/),
+  ),
   employeeNumber: blankable(text(30)),
   classId: blankable(id),
 });

@@ -3,7 +3,10 @@ import { EXAM_LIMITS, EXAM_TYPES } from "../examLimits.js";
 import { blankable, id, idList, mediaUrl, text, timestamp, verbatim } from "./fields.js";
 import { problem } from "./problems.js";
 
-const optionIndex = z.int().min(0).max(EXAM_LIMITS.maxOptions - 1);
+const optionIndex = z
+  .int()
+  .min(0)
+  .max(EXAM_LIMITS.maxOptions - 1);
 const perOption = (schema) => z.array(schema).max(EXAM_LIMITS.maxOptions).default([]);
 
 /** A question as a draft may hold it: well formed, but perhaps unfinished. */
@@ -25,7 +28,9 @@ export const questionInput = z.object({
 export function gapsIn(question) {
   const gaps = [];
   if (!question.text && !question.imageUrl) {
-    gaps.push(problem(["Tulis soal atau tambahkan gambar", "Write the question or add an image"], "text"));
+    gaps.push(
+      problem(["Tulis soal atau tambahkan gambar", "Write the question or add an image"], "text"),
+    );
   }
   if (question.kind === "essay") return gaps;
   if (question.options.length < EXAM_LIMITS.minOptions) {
@@ -33,7 +38,13 @@ export function gapsIn(question) {
   }
   question.options.forEach((option, index) => {
     if (!option && !question.optionImageUrls[index]) {
-      gaps.push(problem(["Isi pilihan ini atau hapus", "Fill in this option or remove it"], "options", index));
+      gaps.push(
+        problem(
+          ["Isi pilihan ini atau hapus", "Fill in this option or remove it"],
+          "options",
+          index,
+        ),
+      );
     }
   });
   if (question.correctIndex === null || question.correctIndex >= question.options.length) {

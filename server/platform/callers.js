@@ -25,7 +25,15 @@ export function createCallers({ db, jwt }) {
     const caller = await db
       .selectFrom("sessions")
       .innerJoin("profiles", "profiles.id", "sessions.profileId")
-      .select(["profiles.id", "name", "role", "classId", "canAudit", "sessions.id as sessionId", "deviceId"])
+      .select([
+        "profiles.id",
+        "name",
+        "role",
+        "classId",
+        "canAudit",
+        "sessions.id as sessionId",
+        "deviceId",
+      ])
       .where("sessions.id", "=", sid)
       .where("active", "=", true)
       .executeTakeFirst();

@@ -6,6 +6,8 @@ export const moduleFolders = () => readdirSync(MODULES).map((name) => new URL(`$
 
 /** Imports one file, such as "plugin.js" or "demo.js", from every module that has it. */
 export function importFromModules(file) {
-  const found = moduleFolders().map((folder) => new URL(file, folder)).filter(existsSync);
+  const found = moduleFolders()
+    .map((folder) => new URL(file, folder))
+    .filter(existsSync);
   return Promise.all(found.map((url) => import(url)));
 }

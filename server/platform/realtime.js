@@ -20,7 +20,9 @@ async function relayBetweenServers(pool, log) {
   await pool.query(`select pg_advisory_xact_lock(1);
     create table if not exists socket_io_attachments
       (id bigserial unique, created_at timestamptz default now(), payload bytea)`);
-  return createAdapter(pool, { errorHandler: (error) => log.warn(describeError(error), "Socket relay failed") });
+  return createAdapter(pool, {
+    errorHandler: (error) => log.warn(describeError(error), "Socket relay failed"),
+  });
 }
 
 /** The one socket. Clients only listen, and ask to `watch` a room, which is checked like a read. */
@@ -36,7 +38,8 @@ export async function createRealtime({ httpServer, pool, callers, clock, log }) 
 
   async function mayWatch(caller, room) {
     const [kind, key, ...rest] = typeof room === "string" ? room.split(":") : [];
-    if (!watchChecks.has(kind) || rest.length || (key !== undefined && !id.safeParse(key).success)) return false;
+    if (!watchChecks.has(kind) || rest.length || (key !== undefined && !id.safeParse(key).success))
+      return false;
     try {
       return Boolean(await watchChecks.get(kind)(caller, key));
     } catch (error) {
@@ -57,7 +60,12 @@ export async function createRealtime({ httpServer, pool, callers, clock, log }) 
 
   io.on("connection", (socket) => {
     const { caller } = socket.data;
-    socket.join([rooms.everyone, rooms.person(caller.id), rooms.session(caller.sessionId), rooms.role(caller.role)]);
+    socket.join([
+      rooms.everyone,
+      rooms.person(caller.id),
+      rooms.session(caller.sessionId),
+      rooms.role(caller.role),
+    ]);
     if (caller.classId) socket.join(rooms.classGroup(caller.classId));
     socket.on("watch", async (room, acknowledge) => {
       const isAllowed = (await mayWatch(caller, room)) && socket.rooms.size < MAX_ROOMS;
@@ -71,7 +79,9 @@ export async function createRealtime({ httpServer, pool, callers, clock, log }) 
 
   function dropLocally(profileIds, sessionId) {
     callers.forget(profileIds);
-    io.local.in(sessionId ? rooms.session(sessionId) : profileIds.map(rooms.person)).disconnectSockets(true);
+    io.local
+      .in(sessionId ? rooms.session(sessionId) : profileIds.map(rooms.person))
+      .disconnectSockets(true);
   }
   io.on("callers.changed", dropLocally);
 

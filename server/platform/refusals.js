@@ -22,7 +22,8 @@ const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowe
 export function defineRefusals(table) {
   const makers = Object.entries(table).map(([name, [status, indonesian, english, field]]) => [
     name,
-    (values) => new Refusal({ status, code: snakeCase(name), text: [indonesian, english], field }, values),
+    (values) =>
+      new Refusal({ status, code: snakeCase(name), text: [indonesian, english], field }, values),
   ]);
   return Object.fromEntries(makers);
 }
@@ -35,11 +36,27 @@ export const common = defineRefusals({
   forbidden: [403, "Akun ini tidak memiliki akses", "This account has no access to that"],
   notFound: [404, "Tidak ditemukan", "Not found"],
   duplicate: [409, "Data ini sudah ada", "This already exists"],
-  inUse: [409, "Data ini masih dipakai, atau merujuk data yang sudah dihapus", "This is still in use, or refers to something deleted"],
+  inUse: [
+    409,
+    "Data ini masih dipakai, atau merujuk data yang sudah dihapus",
+    "This is still in use, or refers to something deleted",
+  ],
   tooLarge: [413, "Kiriman terlalu besar", "That is too large to send"],
-  tooManyRequests: [429, "Terlalu banyak permintaan. Tunggu sebentar", "Too many requests. Wait a moment"],
-  serverFault: [500, "Terjadi kesalahan di server. Coba lagi", "Something went wrong on the server. Try again"],
-  unavailable: [503, "Server sedang tidak dapat menyimpan. Coba lagi sebentar", "The server cannot store anything just now. Try again shortly"],
+  tooManyRequests: [
+    429,
+    "Terlalu banyak permintaan. Tunggu sebentar",
+    "Too many requests. Wait a moment",
+  ],
+  serverFault: [
+    500,
+    "Terjadi kesalahan di server. Coba lagi",
+    "Something went wrong on the server. Try again",
+  ],
+  unavailable: [
+    503,
+    "Server sedang tidak dapat menyimpan. Coba lagi sebentar",
+    "The server cannot store anything just now. Try again shortly",
+  ],
 });
 
 /** Returns the row, or refuses with 404. */

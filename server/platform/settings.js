@@ -1,7 +1,11 @@
 import { randomBytes } from "node:crypto";
 
 export async function readSetting(db, name) {
-  const row = await db.selectFrom("settings").select("value").where("id", "=", name).executeTakeFirst();
+  const row = await db
+    .selectFrom("settings")
+    .select("value")
+    .where("id", "=", name)
+    .executeTakeFirst();
   return row && JSON.parse(row.value);
 }
 
@@ -16,7 +20,9 @@ export async function writeSetting(db, name, value) {
 
 /** Stores `value` unless the setting exists, and returns whichever stands. */
 export async function settleSetting(db, name, value) {
-  await insertSetting(db, name, value).onConflict((conflict) => conflict.doNothing()).execute();
+  await insertSetting(db, name, value)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   return readSetting(db, name);
 }
 

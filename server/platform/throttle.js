@@ -29,7 +29,10 @@ export async function addStrike(db, key, now, windowMs) {
 }
 
 export const clearStrikes = (db, keyPrefix) =>
-  db.deleteFrom("throttles").where(sql`substr(id, 1, ${sql.lit(keyPrefix.length)})`, "=", keyPrefix).execute();
+  db
+    .deleteFrom("throttles")
+    .where(sql`substr(id, 1, ${sql.lit(keyPrefix.length)})`, "=", keyPrefix)
+    .execute();
 
 export const dropExpiredStrikes = (db, now) =>
   db.deleteFrom("throttles").where("expiresAt", "<=", now).execute();

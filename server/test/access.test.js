@@ -9,7 +9,10 @@ import { openSchool, startServer } from "./support/school.js";
  * the actors who get 200; every other one must be refused. `prepare(school, actor)` sets up a call that
  * would work, and returns its `{ params, query, body }`. It runs afresh for each actor who may.
  */
-const tables = [platformRows, ...(await importFromModules("test/accessRows.js")).map(({ rows }) => rows)];
+const tables = [
+  platformRows,
+  ...(await importFromModules("test/accessRows.js")).map(({ rows }) => rows),
+];
 
 test("every route has a row", async () => {
   const demo = await startServer({ mode: "demo" });
@@ -27,23 +30,29 @@ describe.each(tables)("access table %#", (rows) => {
   });
   afterAll(() => school.close());
 
-  test.each(Object.entries(rows))("%s", async (signature, { may, prepare = () => ({}), success = 200 }) => {
-    const [method, pattern] = signature.split(" ");
-    async function call(actor, { params, query, body }) {
-      const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
-      return school[actor].send(method, `${path}?${new URLSearchParams(query)}`, body);
-    }
+  test.each(Object.entries(rows))(
+    "%s",
+    async (signature, { may, prepare = () => ({}), success = 200 }) => {
+      const [method, pattern] = signature.split(" ");
+      async function call(actor, { params, query, body }) {
+        const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
+        return school[actor].send(method, `${path}?${new URLSearchParams(query)}`, body);
+      }
 
-    // One call serves the refused and then the first who may, which shows that it was a good call.
-    let prepared = await prepare(school, school[may[0]]);
-    for (const actor of EVERYONE.filter((name) => !may.includes(name))) {
-      const { status } = await call(actor, prepared);
-      expect(actor === "anonymous" ? [401] : [403, 404], `as ${actor}`).toContain(status);
-    }
-    for (const actor of may) {
-      const { status, body } = await call(actor, prepared ?? (await prepare(school, school[actor])));
-      expect(status, `as ${actor}: ${body.message}`).toBe(success);
-      prepared = undefined;
-    }
-  });
+      // One call serves the refused and then the first who may, which shows that it was a good call.
+      let prepared = await prepare(school, school[may[0]]);
+      for (const actor of EVERYONE.filter((name) => !may.includes(name))) {
+        const { status } = await call(actor, prepared);
+        expect(actor === "anonymous" ? [401] : [403, 404], `as ${actor}`).toContain(status);
+      }
+      for (const actor of may) {
+        const { status, body } = await call(
+          actor,
+          prepared ?? (await prepare(school, school[actor])),
+        );
+        expect(status, `as ${actor}: ${body.message}`).toBe(success);
+        prepared = undefined;
+      }
+    },
+  );
 });

@@ -5,7 +5,9 @@ export const enrol = (db, students, now) =>
   insertAll(
     db,
     "enrolments",
-    students.filter(({ classId }) => classId).map(({ id, classId }) => ({ classId, studentId: id, joinedAt: now })),
+    students
+      .filter(({ classId }) => classId)
+      .map(({ id, classId }) => ({ classId, studentId: id, joinedAt: now })),
   );
 
 /** A query for who was in these classes at an instant, so past lists keep their past classes. */

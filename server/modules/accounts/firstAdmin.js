@@ -13,7 +13,12 @@ const SETTING = "setupCode";
 
 /** The code for the one-time link, or nothing once the school has an admin. */
 export async function issueSetupCode(db) {
-  const admin = await db.selectFrom("profiles").select("id").where("role", "=", "admin").limit(1).executeTakeFirst();
+  const admin = await db
+    .selectFrom("profiles")
+    .select("id")
+    .where("role", "=", "admin")
+    .limit(1)
+    .executeTakeFirst();
   return admin ? undefined : settleSetting(db, SETTING, randomBytes(18).toString("base64url"));
 }
 
@@ -31,10 +36,18 @@ export function firstAdminRoute(route, { db }, sessions) {
       if (code !== (await readSetting(db, SETTING))) throw refuse.setupLinkSpent();
       const passcodeHash = await hashPasscode(passcode);
       const [admin] = await db.transaction().execute(async (trx) => {
-        const spent = await trx.deleteFrom("settings").where("id", "=", SETTING).returning("id").executeTakeFirst();
+        const spent = await trx
+          .deleteFrom("settings")
+          .where("id", "=", SETTING)
+          .returning("id")
+          .executeTakeFirst();
         if (!spent) throw refuse.setupLinkSpent();
         await writeSchool(trx, { name: schoolName, timeZone, logoUrl: null });
-        return addPeople(trx, [{ name, role: "admin", email, passcodeHash, passcodeIssued: false }], request.now);
+        return addPeople(
+          trx,
+          [{ name, role: "admin", email, passcodeHash, passcodeIssued: false }],
+          request.now,
+        );
       });
       return sessions.open(request, reply, await readProfile(db, admin.id));
     },

@@ -1,5 +1,6 @@
 import { HOUR } from "../../../rules/schoolTime.js";
 import { secretNamed } from "../../platform/settings.js";
+import { avatarRoute } from "./avatars.js";
 import { firstAdminRoute } from "./firstAdmin.js";
 import { profileRoutes } from "./profileRoutes.js";
 import { createSessions, dropExpiredSessions } from "./sessions.js";
@@ -10,5 +11,8 @@ export async function mount(route, platform) {
   signInRoutes(route, platform, sessions);
   firstAdminRoute(route, platform, sessions);
   profileRoutes(route, platform);
-  platform.scheduler.every(HOUR, "Session clean-up", (now) => dropExpiredSessions(platform.db, now));
+  avatarRoute(route, platform);
+  platform.scheduler.every(HOUR, "Session clean-up", (now) =>
+    dropExpiredSessions(platform.db, now),
+  );
 }

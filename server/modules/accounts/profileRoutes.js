@@ -10,21 +10,31 @@ import { hashPasscode } from "./passcodes.js";
 import { addPeople, profileReply, readProfile, selectProfiles } from "./profiles.js";
 
 export function profileRoutes(route, { db }) {
-  route("GET /me", { summary: "The caller's profile", allow: ROLES, reply: profileReply }, ({ caller }) =>
-    readProfile(db, caller.id),
+  route(
+    "GET /me",
+    { summary: "The caller's profile", allow: ROLES, reply: profileReply },
+    ({ caller }) => readProfile(db, caller.id),
   );
 
   route(
     "GET /directory",
     {
-      summary: "Names of active people, for choosing among them. `role=teacher` includes counselors",
+      summary:
+        "Names of active people, for choosing among them. `role=teacher` includes counselors",
       allow: [...TEACHING_ROLES, "admin"],
       query: pageQuery.extend({ role: z.enum(ROLES).optional(), classId: id.optional() }),
-      reply: listOf(profileReply.pick({ id: true, name: true, role: true, classId: true, className: true })),
+      reply: listOf(
+        profileReply.pick({ id: true, name: true, role: true, classId: true, className: true }),
+      ),
     },
     ({ query }) => {
       let people = selectProfiles(db).where("active", "=", true);
-      if (query.role) people = people.where("role", "in", query.role === "teacher" ? TEACHING_ROLES : [query.role]);
+      if (query.role)
+        people = people.where(
+          "role",
+          "in",
+          query.role === "teacher" ? TEACHING_ROLES : [query.role],
+        );
       if (query.classId) people = people.where("classId", "=", query.classId);
       if (query.search) people = people.where(contains("profiles.name", query.search));
       return readPage(people, query, ["profiles.name", "profiles.id"]);
@@ -40,7 +50,11 @@ export function profileRoutes(route, { db }) {
       const passcodeHash = await hashPasscode(body.passcode);
       return db.transaction().execute(async (trx) => {
         const [added] = await addPeople(trx, [{ ...body, passcodeHash }], now);
-        await audit(trx, request, { action: "profile.created", personId: added.id, details: { role: added.role } });
+        await audit(trx, request, {
+          action: "profile.created",
+          personId: added.id,
+          details: { role: added.role },
+        });
         return readProfile(trx, added.id);
       });
     },

@@ -30,7 +30,8 @@ export const selectProfiles = (db) =>
     .selectAll("profiles")
     .select(["email", "passcodeIssued", "passcodeResetAt", "classes.name as className"]);
 
-export const readProfile = (db, id) => selectProfiles(db).where("profiles.id", "=", id).executeTakeFirst();
+export const readProfile = (db, id) =>
+  selectProfiles(db).where("profiles.id", "=", id).executeTakeFirst();
 
 /** For `.catch`: says which sign-in name a write collided on. */
 export function explainTakenName(error) {

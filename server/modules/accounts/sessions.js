@@ -29,9 +29,14 @@ export function createSessions({ db, callers, realtime, config }, secret) {
   }
 
   function readToken(request) {
-    const token = request.body.refreshToken ?? request.server.parseCookie(request.headers.cookie ?? "")[COOKIE] ?? "";
+    const token =
+      request.body.refreshToken ??
+      request.server.parseCookie(request.headers.cookie ?? "")[COOKIE] ??
+      "";
     const [id, generation] = token.split(".");
-    const [given, expected] = [token, tokenFor({ id, generation })].map((value) => Buffer.from(value));
+    const [given, expected] = [token, tokenFor({ id, generation })].map((value) =>
+      Buffer.from(value),
+    );
     const isGenuine = given.length === expected.length && timingSafeEqual(given, expected);
     return isGenuine ? { id, generation: Number(generation) } : undefined;
   }
@@ -52,7 +57,11 @@ export function createSessions({ db, callers, realtime, config }, secret) {
   }
 
   async function end(sessionId) {
-    const ended = await db.deleteFrom("sessions").where("id", "=", sessionId).returning("profileId").executeTakeFirst();
+    const ended = await db
+      .deleteFrom("sessions")
+      .where("id", "=", sessionId)
+      .returning("profileId")
+      .executeTakeFirst();
     if (ended) realtime.recheck([ended.profileId], sessionId);
   }
 
@@ -65,9 +74,20 @@ export function createSessions({ db, callers, realtime, config }, secret) {
       if (!profile) throw refuse.notRegistered();
       if (!profile.active) throw refuse.deactivated();
       const { deviceId } = request.body;
-      const session = { id: randomUUID(), profileId: profile.id, deviceId, generation: 0, expiresAt: request.now + SESSION_MS };
+      const session = {
+        id: randomUUID(),
+        profileId: profile.id,
+        deviceId,
+        generation: 0,
+        expiresAt: request.now + SESSION_MS,
+      };
       await db.transaction().execute(async (trx) => {
-        const account = await trx.selectFrom("accounts").select("passcodeHash").where("id", "=", profile.authId).forShare().executeTakeFirst();
+        const account = await trx
+          .selectFrom("accounts")
+          .select("passcodeHash")
+          .where("id", "=", profile.authId)
+          .forShare()
+          .executeTakeFirst();
         if (passcodeHash && account?.passcodeHash !== passcodeHash) throw refuse.wrongCredentials();
         await trx.insertInto("sessions").values(session).execute();
         await trx
@@ -100,9 +120,13 @@ export function createSessions({ db, callers, realtime, config }, secret) {
     async close(request, reply) {
       const presented = readToken(request);
       if (presented) await end(presented.id);
-      reply.header("set-cookie", request.server.serializeCookie(COOKIE, "", { path: COOKIE_PATH, maxAge: 0 }));
+      reply.header(
+        "set-cookie",
+        request.server.serializeCookie(COOKIE, "", { path: COOKIE_PATH, maxAge: 0 }),
+      );
     },
   };
 }
 
-export const dropExpiredSessions = (db, now) => db.deleteFrom("sessions").where("expiresAt", "<=", now).execute();
+export const dropExpiredSessions = (db, now) =>
+  db.deleteFrom("sessions").where("expiresAt", "<=", now).execute();

@@ -15,7 +15,9 @@ export const selectAccount = (db, deviceId) =>
   db
     .selectFrom("accounts")
     .leftJoin("profiles", "profiles.authId", "accounts.id")
-    .leftJoin("knownDevices", (join) => join.onRef("accountId", "=", "accounts.id").on("deviceId", "=", deviceId))
+    .leftJoin("knownDevices", (join) =>
+      join.onRef("accountId", "=", "accounts.id").on("deviceId", "=", deviceId),
+    )
     .select(["accounts.id", "passcodeHash", "profiles.id as profileId", "deviceId as knownDevice"]);
 
 /**
@@ -23,20 +25,27 @@ export const selectAccount = (db, deviceId) =>
  * its own allowance. All other devices share one, since a device id is the client's to choose.
  */
 export async function isRightPasscode(db, account, passcode, now) {
-  const key = throttlePrefix(account.id) + (account.knownDevice ? `known:${account.knownDevice}` : "new");
+  const key =
+    throttlePrefix(account.id) + (account.knownDevice ? `known:${account.knownDevice}` : "new");
   if ((await strikesOf(db, key, now)) >= MAX_WRONG_GUESSES) throw refuse.signInThrottled();
   const isRight = await passcodeMatches(account.passcodeHash, passcode);
   // Counted again after the hash, because guesses sent together all pass the first check.
-  const earlier = isRight ? await strikesOf(db, key, now) : (await addStrike(db, key, now, THROTTLE_MS)) - 1;
+  const earlier = isRight
+    ? await strikesOf(db, key, now)
+    : (await addStrike(db, key, now, THROTTLE_MS)) - 1;
   if (earlier >= MAX_WRONG_GUESSES) throw refuse.signInThrottled();
   return isRight;
 }
 
 export async function authenticate(db, { email, studentNumber, passcode, deviceId }, now) {
   const name = email ?? studentNumber;
-  const [column, value] = name.includes("@") ? ["email", name.toLowerCase()] : ["studentNumber", name];
+  const [column, value] = name.includes("@")
+    ? ["email", name.toLowerCase()]
+    : ["studentNumber", name];
   // An unknown name is throttled like a real one, so the reply does not tell them apart.
-  const account = (await selectAccount(db, deviceId).where(column, "=", value).executeTakeFirst()) ?? {
+  const account = (await selectAccount(db, deviceId)
+    .where(column, "=", value)
+    .executeTakeFirst()) ?? {
     id: createHash("sha256").update(value).digest("hex"),
   };
   if (!(await isRightPasscode(db, account, passcode, now))) throw refuse.wrongCredentials();

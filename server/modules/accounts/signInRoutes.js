@@ -12,15 +12,29 @@ import { sessionReply, useCookie } from "./sessions.js";
 import { authenticate, isRightPasscode, selectAccount } from "./signIn.js";
 
 const loginInput = z
-  .object({ email: text(200).optional(), studentNumber: text(200).optional(), passcode: verbatim(128).min(1), deviceId, useCookie })
-  .refine((body) => body.email ?? body.studentNumber, problem(["Wajib diisi", "Required"], "email"));
+  .object({
+    email: text(200).optional(),
+    studentNumber: text(200).optional(),
+    passcode: verbatim(128).min(1),
+    deviceId,
+    useCookie,
+  })
+  .refine(
+    (body) => body.email ?? body.studentNumber,
+    problem(["Wajib diisi", "Required"], "email"),
+  );
 
 const refreshInput = z.object({ refreshToken: z.string().max(200).optional(), useCookie });
 
 export function signInRoutes(route, { db, config, realtime }, sessions) {
   route(
     "POST /auth/login",
-    { summary: "Sign in with an email address or a student number", allow: ANYONE, body: loginInput, reply: sessionReply },
+    {
+      summary: "Sign in with an email address or a student number",
+      allow: ANYONE,
+      body: loginInput,
+      reply: sessionReply,
+    },
     async (request, reply) => {
       const account = await authenticate(db, request.body, request.now);
       const profile = account.profileId && (await readProfile(db, account.profileId));
@@ -30,13 +44,23 @@ export function signInRoutes(route, { db, config, realtime }, sessions) {
 
   route(
     "POST /auth/refresh",
-    { summary: "Trade a refresh token for new tokens", allow: ANYONE, body: refreshInput, reply: sessionReply },
+    {
+      summary: "Trade a refresh token for new tokens",
+      allow: ANYONE,
+      body: refreshInput,
+      reply: sessionReply,
+    },
     sessions.refresh,
   );
 
   route(
     "POST /auth/logout",
-    { summary: "End the session of a refresh token", allow: ANYONE, body: refreshInput, reply: DONE },
+    {
+      summary: "End the session of a refresh token",
+      allow: ANYONE,
+      body: refreshInput,
+      reply: DONE,
+    },
     sessions.close,
   );
 
@@ -49,8 +73,11 @@ export function signInRoutes(route, { db, config, realtime }, sessions) {
       reply: DONE,
     },
     async ({ caller, body, now }) => {
-      const account = await selectAccount(db, caller.deviceId).where("profiles.id", "=", caller.id).executeTakeFirstOrThrow();
-      if (!(await isRightPasscode(db, account, body.currentPasscode, now))) throw refuse.wrongPasscode();
+      const account = await selectAccount(db, caller.deviceId)
+        .where("profiles.id", "=", caller.id)
+        .executeTakeFirstOrThrow();
+      if (!(await isRightPasscode(db, account, body.currentPasscode, now)))
+        throw refuse.wrongPasscode();
       if (body.passcode === body.currentPasscode) throw refuse.samePasscode();
       const passcodeHash = await hashPasscode(body.passcode);
       await db.transaction().execute(async (trx) => {
@@ -62,7 +89,11 @@ export function signInRoutes(route, { db, config, realtime }, sessions) {
           .returning("id")
           .executeTakeFirst();
         if (!changed) throw refuse.wrongPasscode();
-        await trx.deleteFrom("sessions").where("profileId", "=", caller.id).where("id", "!=", caller.sessionId).execute();
+        await trx
+          .deleteFrom("sessions")
+          .where("profileId", "=", caller.id)
+          .where("id", "!=", caller.sessionId)
+          .execute();
       });
       realtime.recheck([caller.id]);
     },

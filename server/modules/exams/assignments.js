@@ -4,7 +4,8 @@ import { found } from "../../platform/refusals.js";
 
 /** Published exams, joined to one student's own exception, attempt and grade, if they are theirs to sit. */
 export function selectAssigned(db, student) {
-  const own = (table) => (join) => join.onRef(`${table}.examId`, "=", "exams.id").on(`${table}.studentId`, "=", student.id);
+  const own = (table) => (join) =>
+    join.onRef(`${table}.examId`, "=", "exams.id").on(`${table}.studentId`, "=", student.id);
   return db
     .selectFrom("exams")
     .innerJoin("subjects", "subjects.id", "exams.subjectId")
@@ -37,7 +38,11 @@ export const candidatesFor = (student) =>
     union select "examId" from attempts where "studentId" = ${student.id})`;
 
 export const windowOf = (row) =>
-  windowFor(row, { opensAt: row.makeUpOpensAt, closesAt: row.makeUpClosesAt, extraMin: row.extraMin });
+  windowFor(row, {
+    opensAt: row.makeUpOpensAt,
+    closesAt: row.makeUpClosesAt,
+    extraMin: row.extraMin,
+  });
 
 export const assignedExam = async (db, student, examId) =>
   found(await selectAssigned(db, student).where("exams.id", "=", examId).executeTakeFirst());

@@ -7,5 +7,12 @@ export { announceExam, createExam } from "./authoring.js";
 export { markExamRevised, readPaper, readQuestions } from "./papers.js";
 export { attemptProgress, authoredQuestion, staffExam, staffExamInFull } from "./replies.js";
 export { rosterOf } from "./roster.js";
-export { ANY_DUTY, AUTHORS, describeForStaff, describeInFull, examForStaff, SUPERVISORS } from "./staff.js";
+export {
+  ANY_DUTY,
+  AUTHORS,
+  describeForStaff,
+  describeInFull,
+  examForStaff,
+  SUPERVISORS,
+} from "./staff.js";
 export { DEMO_TOKEN } from "./demo.js";

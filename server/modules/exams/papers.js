@@ -1,7 +1,11 @@
 import { LRUCache } from "lru-cache";
 
 // Keyed by revision, so a change made on any server is simply a miss.
-const papers = new LRUCache({ max: 100, maxSize: 20_000_000, sizeCalculation: (paper) => paper.size });
+const papers = new LRUCache({
+  max: 100,
+  maxSize: 20_000_000,
+  sizeCalculation: (paper) => paper.size,
+});
 
 export const readQuestions = (db, examId) =>
   db.selectFrom("questions").selectAll().where("examId", "=", examId).orderBy("order").execute();
@@ -26,4 +30,8 @@ export async function paperOf(db, examId, revision) {
 
 /** Every change to a row of `questions` must call this in its transaction. */
 export const markExamRevised = (db, examId) =>
-  db.updateTable("exams").set((eb) => ({ revision: eb("revision", "+", 1) })).where("id", "=", examId).execute();
+  db
+    .updateTable("exams")
+    .set((eb) => ({ revision: eb("revision", "+", 1) }))
+    .where("id", "=", examId)
+    .execute();

@@ -14,7 +14,10 @@ export function mount(route, platform, api) {
   readingRoutes(route, platform);
   attemptRoutes(route, platform, announcer);
   mediaPurposes.set("question", questionImagePurpose(db));
-  realtime.allowWatching("exam", (caller, examId) => examId && examForStaff(db, caller, examId, SUPERVISORS));
+  realtime.allowWatching(
+    "exam",
+    (caller, examId) => examId && examForStaff(db, caller, examId, SUPERVISORS),
+  );
   scheduler.every(SECOND, "Deadline sweep", (now) => finishOverdue(db, announcer, now));
   api.addHook("onClose", async () => announcer.stop());
 }

@@ -6,7 +6,9 @@ import { readQuestions } from "./papers.js";
 import { refuse } from "./refusals.js";
 
 const imageKeysOf = (questions) =>
-  [...new Set(questions.flatMap(({ imageUrl, optionImageUrls }) => [imageUrl, ...optionImageUrls]))].filter(Boolean).map(mediaKeyOf);
+  [...new Set(questions.flatMap(({ imageUrl, optionImageUrls }) => [imageUrl, ...optionImageUrls]))]
+    .filter(Boolean)
+    .map(mediaKeyOf);
 
 /** Images of the exams that someone is an author of. */
 export const authoredImageKeys = (db, profileId) =>
@@ -25,13 +27,21 @@ const requireUsableImages = (db, caller, keys) =>
     narrow: (query) =>
       query
         .where("purpose", "=", "question")
-        .where((eb) => eb.or([eb("ownerId", "=", caller.id), eb("id", "in", authoredImageKeys(db, caller.id))])),
+        .where((eb) =>
+          eb.or([eb("ownerId", "=", caller.id), eb("id", "in", authoredImageKeys(db, caller.id))]),
+        ),
   });
 
 function tidied(question) {
-  if (question.kind === "essay") return { ...question, options: [], optionImageUrls: [], pinnedOptions: [], correctIndex: null };
+  if (question.kind === "essay")
+    return { ...question, options: [], optionImageUrls: [], pinnedOptions: [], correctIndex: null };
   const hasImages = question.optionImageUrls.some(Boolean);
-  return { ...question, optionImageUrls: hasImages ? question.options.map((_, index) => question.optionImageUrls[index] ?? null) : [] };
+  return {
+    ...question,
+    optionImageUrls: hasImages
+      ? question.options.map((_, index) => question.optionImageUrls[index] ?? null)
+      : [],
+  };
 }
 
 const onlyWordingDiffers = (stored, edited) =>
@@ -66,5 +76,9 @@ export async function storeQuestions(trx, caller, examId, given, isFrozen) {
   await trx.deleteFrom("questions").where("examId", "=", examId).execute();
   await insertAll(trx, "questions", rows);
   await trx.deleteFrom("examImages").where("examId", "=", examId).execute();
-  await insertAll(trx, "examImages", imageKeys.map((mediaId) => ({ examId, mediaId })));
+  await insertAll(
+    trx,
+    "examImages",
+    imageKeys.map((mediaId) => ({ examId, mediaId })),
+  );
 }

@@ -17,13 +17,19 @@ const listQuery = pageQuery.extend({
 
 function selectForStaff(db, caller) {
   const exams = db.selectFrom("exams").selectAll("exams");
-  if (caller.role === "admin") return exams.select(sql.lit("admin").as("duty")).where("status", "!=", "draft");
-  return exams.innerJoin("examStaff", "examId", "exams.id").select("duty").where("profileId", "=", caller.id);
+  if (caller.role === "admin")
+    return exams.select(sql.lit("admin").as("duty")).where("status", "!=", "draft");
+  return exams
+    .innerJoin("examStaff", "examId", "exams.id")
+    .select("duty")
+    .where("profileId", "=", caller.id);
 }
 
 async function listExams(db, { caller, query, now }) {
   const isStudent = caller.role === "student";
-  let exams = isStudent ? selectAssigned(db, caller).where(candidatesFor(caller)) : selectForStaff(db, caller);
+  let exams = isStudent
+    ? selectAssigned(db, caller).where(candidatesFor(caller))
+    : selectForStaff(db, caller);
   if (query.search) exams = exams.where(contains("title", query.search));
   if (query.period) {
     const isCurrent = isStudent
@@ -34,8 +40,15 @@ async function listExams(db, { caller, query, now }) {
       : sql`(status = 'draft' or "closesAt" > ${now})`;
     exams = exams.where(query.period === "current" ? isCurrent : sql`not ${isCurrent}`);
   }
-  const page = await readPage(exams, query, ["exams.opensAt", "exams.id"], query.period === "current" ? "asc" : "desc");
-  const items = isStudent ? page.items.map((row) => describeForStudent(row, now)) : await describeForStaff(db, page.items, now);
+  const page = await readPage(
+    exams,
+    query,
+    ["exams.opensAt", "exams.id"],
+    query.period === "current" ? "asc" : "desc",
+  );
+  const items = isStudent
+    ? page.items.map((row) => describeForStudent(row, now))
+    : await describeForStaff(db, page.items, now);
   return { ...page, items };
 }
 
@@ -53,7 +66,11 @@ export function readingRoutes(route, { db }) {
 
   route(
     "GET /exams/:id",
-    { summary: "One exam, as the caller may see it", allow, reply: z.union([studentExam, staffExamInFull]) },
+    {
+      summary: "One exam, as the caller may see it",
+      allow,
+      reply: z.union([studentExam, staffExamInFull]),
+    },
     async (request) => {
       const { caller, params, now } = request;
       if (caller.role !== "student") return describeInFull(db, request, params.id);
@@ -63,11 +80,20 @@ export function readingRoutes(route, { db }) {
 
   route(
     "GET /exams/:id/attempts",
-    { summary: "Every attempt's progress. Only authors get scores", allow: TEACHING_ROLES, reply: listOf(attemptProgress) },
+    {
+      summary: "Every attempt's progress. Only authors get scores",
+      allow: TEACHING_ROLES,
+      reply: listOf(attemptProgress),
+    },
     async ({ caller, params }) => {
       const { duty } = await examForStaff(db, caller, params.id, SUPERVISORS);
-      const attempts = await selectProgress(db).where("examId", "=", params.id).orderBy("startedAt").execute();
-      return wholeList(duty === "author" ? attempts : attempts.map((attempt) => ({ ...attempt, score: null })));
+      const attempts = await selectProgress(db)
+        .where("examId", "=", params.id)
+        .orderBy("startedAt")
+        .execute();
+      return wholeList(
+        duty === "author" ? attempts : attempts.map((attempt) => ({ ...attempt, score: null })),
+      );
     },
   );
 }

@@ -92,7 +92,13 @@ export const attemptReply = attemptStatus.extend({
   questionOrder: z.array(string),
   questions: z.array(shownQuestion),
   answers: z.array(
-    z.object({ questionId: string, choiceIndex: number.nullable(), text: string.nullable(), unsure: boolean, seq: number }),
+    z.object({
+      questionId: string,
+      choiceIndex: number.nullable(),
+      text: string.nullable(),
+      unsure: boolean,
+      seq: number,
+    }),
   ),
   lastSeq: number,
   keptAside: number,

@@ -7,8 +7,12 @@ import { enrolledAt } from "../accounts/index.js";
  */
 export async function rosterOf(db, exam, now) {
   const ofExam = (table) => db.selectFrom(table).where("examId", "=", exam.id);
-  const classIds = (await ofExam("examClasses").select("classId").execute()).map(({ classId }) => classId);
-  const enrolled = await enrolledAt(db, classIds, Math.min(now, exam.closesAt)).select(["studentId", "classId"]).execute();
+  const classIds = (await ofExam("examClasses").select("classId").execute()).map(
+    ({ classId }) => classId,
+  );
+  const enrolled = await enrolledAt(db, classIds, Math.min(now, exam.closesAt))
+    .select(["studentId", "classId"])
+    .execute();
   const exceptions = await ofExam("examExceptions").selectAll().execute();
   const attempts = await ofExam("attempts").select(["studentId", "classId"]).execute();
 
@@ -19,7 +23,11 @@ export async function rosterOf(db, exam, now) {
   }
   for (const { studentId, classId } of attempts) classOf.set(studentId, classId);
 
-  const people = await db.selectFrom("profiles").select(["id", "name", "studentNumber", "classId"]).where(isAmong("id", [...classOf.keys()])).execute();
+  const people = await db
+    .selectFrom("profiles")
+    .select(["id", "name", "studentNumber", "classId"])
+    .where(isAmong("id", [...classOf.keys()]))
+    .execute();
   const classes = await db.selectFrom("classes").select(["id", "name"]).execute();
   const classNames = new Map(classes.map(({ id, name }) => [id, name]));
   const exceptionOf = new Map(exceptions.map((exception) => [exception.studentId, exception]));
@@ -27,7 +35,13 @@ export async function rosterOf(db, exam, now) {
   return people
     .map(({ id, ...person }) => {
       const classId = classOf.get(id) ?? person.classId;
-      return { ...person, studentId: id, classId, className: classNames.get(classId) ?? "", exception: exceptionOf.get(id) };
+      return {
+        ...person,
+        studentId: id,
+        classId,
+        className: classNames.get(classId) ?? "",
+        exception: exceptionOf.get(id),
+      };
     })
     .sort((a, b) => compare(a.className, b.className) || compare(a.name, b.name));
 }

@@ -46,7 +46,13 @@ export async function describeForStaff(db, exams, now) {
     .selectFrom("exams")
     .innerJoin("subjects", "subjects.id", "subjectId")
     .select(["exams.id", "subjects.name as subjectName"])
-    .select((eb) => eb.selectFrom("attempts").select(eb.fn.countAll().as("n")).whereRef("examId", "=", "exams.id").as("attemptCount"))
+    .select((eb) =>
+      eb
+        .selectFrom("attempts")
+        .select(eb.fn.countAll().as("n"))
+        .whereRef("examId", "=", "exams.id")
+        .as("attemptCount"),
+    )
     .where(isAmong("exams.id", ids))
     .execute();
   const classes = groupedBy(classRows, "examId");
@@ -65,9 +71,20 @@ export async function describeForStaff(db, exams, now) {
 export async function describeInFull(db, { caller, now }, examId) {
   const exam = await examForStaff(db, caller, examId, ANY_DUTY);
   const [described] = await describeForStaff(db, [exam], now);
-  const staff = await db.selectFrom("examStaff").selectAll().where("examId", "=", examId).where("profileId", "!=", exam.createdBy).execute();
-  const added = await db.selectFrom("examExceptions").select("studentId").where("examId", "=", examId).where("listing", "=", "added").execute();
-  const withDuty = (duty) => staff.filter((row) => row.duty === duty).map(({ profileId }) => profileId);
+  const staff = await db
+    .selectFrom("examStaff")
+    .selectAll()
+    .where("examId", "=", examId)
+    .where("profileId", "!=", exam.createdBy)
+    .execute();
+  const added = await db
+    .selectFrom("examExceptions")
+    .select("studentId")
+    .where("examId", "=", examId)
+    .where("listing", "=", "added")
+    .execute();
+  const withDuty = (duty) =>
+    staff.filter((row) => row.duty === duty).map(({ profileId }) => profileId);
   return {
     ...described,
     coAuthorIds: withDuty("author"),

@@ -14,7 +14,10 @@ const refuse = defineRefusals({
 });
 
 const subjectReply = z.object({ id: z.string(), name: z.string() });
-const classReply = subjectReply.extend({ year: z.number(), homeroomTeacherId: z.string().nullable() });
+const classReply = subjectReply.extend({
+  year: z.number(),
+  homeroomTeacherId: z.string().nullable(),
+});
 
 const CATALOGUES = [
   { table: "classes", noun: "class", input: classInput, reply: classReply },
@@ -41,18 +44,25 @@ export function catalogueRoutes(route, { db }) {
       { summary: `The current ${table}`, allow: ROLES, query: pageQuery, reply: listOf(reply) },
       ({ query }) => {
         const current = db.selectFrom(table).selectAll().where("archivedAt", "is", null);
-        return readPage(query.search ? current.where(contains("name", query.search)) : current, query, ["name", "id"]);
+        return readPage(
+          query.search ? current.where(contains("name", query.search)) : current,
+          query,
+          ["name", "id"],
+        );
       },
     );
 
-    route(`POST /${table}`, { summary: `Add a ${noun}`, allow: ["admin"], body: input, reply }, (request) =>
-      db.transaction().execute(async (trx) => {
-        await requireTeacher(trx, request.body);
-        const row = { id: randomUUID(), ...request.body };
-        await trx.insertInto(table).values(row).execute().catch(explainTakenName);
-        await audit(trx, request, { action: `${noun}.created`, details: { name: row.name } });
-        return row;
-      }),
+    route(
+      `POST /${table}`,
+      { summary: `Add a ${noun}`, allow: ["admin"], body: input, reply },
+      (request) =>
+        db.transaction().execute(async (trx) => {
+          await requireTeacher(trx, request.body);
+          const row = { id: randomUUID(), ...request.body };
+          await trx.insertInto(table).values(row).execute().catch(explainTakenName);
+          await audit(trx, request, { action: `${noun}.created`, details: { name: row.name } });
+          return row;
+        }),
     );
   }
 }

@@ -12,13 +12,25 @@ const schoolReply = z.object({
 });
 
 export function settingsRoutes(route, { db, config }) {
-  const describeSchool = async () => ({ ...(await readSchool(db)), isDemo: config.mode === "demo" });
+  const describeSchool = async () => ({
+    ...(await readSchool(db)),
+    isDemo: config.mode === "demo",
+  });
 
-  route("GET /school", { summary: "The school's name and time zone", allow: ANYONE, reply: schoolReply }, describeSchool);
+  route(
+    "GET /school",
+    { summary: "The school's name and time zone", allow: ANYONE, reply: schoolReply },
+    describeSchool,
+  );
 
   route(
     "PUT /school",
-    { summary: "Change the school's settings", allow: ["admin"], body: schoolInput, reply: schoolReply },
+    {
+      summary: "Change the school's settings",
+      allow: ["admin"],
+      body: schoolInput,
+      reply: schoolReply,
+    },
     async (request) => {
       await db.transaction().execute(async (trx) => {
         await writeSchool(trx, request.body);

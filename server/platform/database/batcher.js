@@ -8,7 +8,9 @@ export function createBatcher(flush, maxSize = 500) {
 
   async function drain() {
     const batch = waiting.splice(0, maxSize);
-    const results = await flush(batch.map(({ item }) => item)).catch((error) => batch.map(() => error));
+    const results = await flush(batch.map(({ item }) => item)).catch((error) =>
+      batch.map(() => error),
+    );
     batch.forEach(({ resolve, reject }, index) =>
       results[index] instanceof Error ? reject(results[index]) : resolve(results[index]),
     );

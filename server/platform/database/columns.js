@@ -20,14 +20,23 @@ export const link = (table, { nullable = false, onDelete = "no action" } = {}) =
 
 export const partOf = (table) => link(table, { onDelete: "cascade" });
 
-export async function createTable(db, table, columns, { primaryKey, unique = [], indexes = [] } = {}) {
+export async function createTable(
+  db,
+  table,
+  columns,
+  { primaryKey, unique = [], indexes = [] } = {},
+) {
   let builder = db.schema.createTable(table);
   for (const [name, definition] of Object.entries(columns)) {
     builder = builder.addColumn(name, ...definition);
   }
   if (primaryKey) builder = builder.addPrimaryKeyConstraint(`${table}_key`, primaryKey);
   await builder.execute();
-  const indexOn = (names) => db.schema.createIndex([table, ...names].join("_")).on(table).columns(names);
+  const indexOn = (names) =>
+    db.schema
+      .createIndex([table, ...names].join("_"))
+      .on(table)
+      .columns(names);
   for (const names of unique) await indexOn(names).unique().execute();
   for (const names of indexes) await indexOn(names).execute();
 }

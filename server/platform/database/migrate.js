@@ -15,7 +15,11 @@ async function getMigrations() {
 
 /** Runs the platform's and every module's migrations, in the order of their file names. */
 export async function migrate(db) {
-  const migrator = new Migrator({ db, provider: { getMigrations }, allowUnorderedMigrations: true });
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations },
+    allowUnorderedMigrations: true,
+  });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
 }

@@ -5,6 +5,8 @@ import { isAmong } from "./queries.js";
 export async function requireRows(db, { table, ids, field, narrow = (query) => query }) {
   const wanted = [...new Set(ids)].filter(Boolean);
   if (!wanted.length) return;
-  const rows = await narrow(db.selectFrom(table).select("id").where(isAmong("id", wanted))).execute();
+  const rows = await narrow(
+    db.selectFrom(table).select("id").where(isAmong("id", wanted)),
+  ).execute();
   if (rows.length < wanted.length) throw common.unknownReference({ field });
 }

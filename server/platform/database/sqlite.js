@@ -31,7 +31,8 @@ function openFile(file) {
   const statements = new LRUCache({
     max: 500,
     // Taking the write lock at once makes a second process (a command) wait rather than fail.
-    memoMethod: (text) => typedStatement(database.prepare(text === "begin" ? "begin immediate" : text)),
+    memoMethod: (text) =>
+      typedStatement(database.prepare(text === "begin" ? "begin immediate" : text)),
   });
   return {
     prepare: (text) => statements.memo(text),

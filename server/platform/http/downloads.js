@@ -1,7 +1,10 @@
 /** Sends bytes as a download. The name may hold users' text, so it is percent-encoded. */
 export function sendDownload(reply, { fileName, contentType, bytes }) {
   const encoded = encodeURIComponent(fileName.toWellFormed()).replace(/['()*]/g, escape);
-  return reply.type(contentType).header("content-disposition", `attachment; filename*=UTF-8''${encoded}`).send(bytes);
+  return reply
+    .type(contentType)
+    .header("content-disposition", `attachment; filename*=UTF-8''${encoded}`)
+    .send(bytes);
 }
 
 /**
@@ -14,9 +17,14 @@ export async function sendSpreadsheet(reply, { fileName, rows, widths = [] }) {
     const value = cell?.bold ?? cell;
     if (value === null || value === undefined) return null;
     const style = cell.bold === undefined ? {} : { fontWeight: "bold" };
-    return typeof value === "number" ? { value, type: Number, ...style } : { value, type: String, format: "@", ...style };
+    return typeof value === "number"
+      ? { value, type: Number, ...style }
+      : { value, type: String, format: "@", ...style };
   };
-  const sheet = writeExcelFile(rows.map((row) => row.map(cellOf)), { columns: widths.map((width) => ({ width })) });
+  const sheet = writeExcelFile(
+    rows.map((row) => row.map(cellOf)),
+    { columns: widths.map((width) => ({ width })) },
+  );
   return sendDownload(reply, {
     fileName,
     contentType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",

@@ -1,9 +1,19 @@
-import { isDataViolation, isForeignKeyViolation, isOutage, isUniqueViolation } from "../database/faults.js";
+import {
+  isDataViolation,
+  isForeignKeyViolation,
+  isOutage,
+  isUniqueViolation,
+} from "../database/faults.js";
 import { describeError } from "../log.js";
 import { common, Refusal } from "../refusals.js";
 import { languageOf } from "./guard.js";
 
-const BY_STATUS = { 403: common.forbidden, 404: common.notFound, 413: common.tooLarge, 429: common.tooManyRequests };
+const BY_STATUS = {
+  403: common.forbidden,
+  404: common.notFound,
+  413: common.tooLarge,
+  429: common.tooManyRequests,
+};
 
 function refusalFor(error) {
   if (error instanceof Refusal) return error;
@@ -18,7 +28,13 @@ function refusalFor(error) {
 export function replyWithError(error, request, reply) {
   const refusal = refusalFor(error);
   if (refusal.status >= 500) {
-    request.log.error({ route: request.routeOptions.url, ...describeError(error) }, "Request failed");
+    request.log.error(
+      { route: request.routeOptions.url, ...describeError(error) },
+      "Request failed",
+    );
   }
-  return reply.status(refusal.status).type("application/json").send(refusal.replyIn(languageOf(request)));
+  return reply
+    .status(refusal.status)
+    .type("application/json")
+    .send(refusal.replyIn(languageOf(request)));
 }

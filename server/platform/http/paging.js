@@ -23,7 +23,8 @@ export const pageQuery = z.object({
   search: text(100, 0).optional(),
 });
 
-export const listOf = (item) => z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+export const listOf = (item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
 export const wholeList = (items) => ({ items, nextCursor: null });
 
@@ -40,5 +41,8 @@ export async function readPage(query, { cursor: after, limit }, columns, directi
   const rows = await ordered.limit(limit + 1).execute();
   if (rows.length <= limit) return wholeList(rows);
   const last = columns.map((column) => rows[limit - 1][column.split(".").at(-1)]);
-  return { items: rows.slice(0, limit), nextCursor: Buffer.from(JSON.stringify(last)).toString("base64url") };
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: Buffer.from(JSON.stringify(last)).toString("base64url"),
+  };
 }

@@ -17,7 +17,9 @@ export const DONE = z.object({});
 export function checked(schema, input, part = "body") {
   const { value, problems } = readInput(schema, input, LANGUAGES[0]);
   if (!problems.length) return value;
-  const message = LANGUAGES.map((language) => readInput(schema, input, language).problems[0].message);
+  const message = LANGUAGES.map(
+    (language) => readInput(schema, input, language).problems[0].message,
+  );
   throw common.invalidInput({ field: problems[0].field || part, message });
 }
 

@@ -4,7 +4,11 @@ import { ANYONE } from "./routes.js";
 export function statusRoutes(route, { db }) {
   route(
     "GET /health",
-    { summary: "200 once the server and its database answer", allow: ANYONE, reply: z.object({ status: z.string() }) },
+    {
+      summary: "200 once the server and its database answer",
+      allow: ANYONE,
+      reply: z.object({ status: z.string() }),
+    },
     async () => {
       await db.selectFrom("settings").select("id").limit(1).execute();
       return { status: "ok" };

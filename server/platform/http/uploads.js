@@ -4,12 +4,17 @@ import { common } from "../refusals.js";
 export async function readUpload(request, maxBytes) {
   if (!request.isMultipart()) throw common.badRequest();
   try {
-    const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 10_000 } });
+    const part = await request.file({
+      limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 10_000 },
+    });
     const bytes = await part.toBuffer();
     const fields = Object.entries(part.fields).map(([name, field]) => [name, field.value]);
     return { bytes, fileName: part.filename, fields: Object.fromEntries(fields) };
   } catch (error) {
     if (error.statusCode === 413) throw common.tooLarge();
-    throw common.invalidInput({ field: "file", message: ["Berkas tidak terkirim utuh", "The file did not arrive whole"] });
+    throw common.invalidInput({
+      field: "file",
+      message: ["Berkas tidak terkirim utuh", "The file did not arrive whole"],
+    });
   }
 }

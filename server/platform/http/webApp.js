@@ -34,7 +34,10 @@ export async function serveWebApp(site, config) {
       preCompressed: true,
       cacheControl: false,
       setHeaders: (reply, file) =>
-        reply.header("cache-control", HASHED_NAME.test(file) ? "public, max-age=31536000, immutable" : "no-cache"),
+        reply.header(
+          "cache-control",
+          HASHED_NAME.test(file) ? "public, max-age=31536000, immutable" : "no-cache",
+        ),
     });
   }
   site.setNotFoundHandler((request, reply) => {

@@ -21,12 +21,14 @@ async function reencode(bytes) {
   const image = sharp(bytes, { limitInputPixels: MAX_PIXELS, autoOrient: true });
   const { format } = await image.metadata();
   if (!FORMATS.includes(format)) throw new Error(`${format} is not accepted`);
-  return image
-    .resize(IMAGE_LONG_SIDE, IMAGE_LONG_SIDE, { fit: "inside", withoutEnlargement: true })
-    .flatten({ background: "white" })
-    // Diagrams and screenshots have fine coloured lines that subsampling would smear.
-    .jpeg({ quality: 82, chromaSubsampling: format === "jpeg" ? "4:2:0" : "4:4:4" })
-    .toBuffer({ resolveWithObject: true });
+  return (
+    image
+      .resize(IMAGE_LONG_SIDE, IMAGE_LONG_SIDE, { fit: "inside", withoutEnlargement: true })
+      .flatten({ background: "white" })
+      // Diagrams and screenshots have fine coloured lines that subsampling would smear.
+      .jpeg({ quality: 82, chromaSubsampling: format === "jpeg" ? "4:2:0" : "4:4:4" })
+      .toBuffer({ resolveWithObject: true })
+  );
 }
 
 /** Every stored image is made anew, upright, at most 1,600 px and with none of its metadata. */

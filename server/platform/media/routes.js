@@ -25,8 +25,14 @@ export function mediaRoutes(route, platform) {
     async (request) => {
       const { bytes, fields } = await readUpload(request, IMAGE_MAX_BYTES);
       const { purpose } = checked(uploadFields, fields);
-      if (!mediaPurposes.get(purpose).uploaders.includes(request.caller.role)) throw common.forbidden();
-      const key = await storeImage(platform, { bytes, purpose, ownerId: request.caller.id, now: request.now });
+      if (!mediaPurposes.get(purpose).uploaders.includes(request.caller.role))
+        throw common.forbidden();
+      const key = await storeImage(platform, {
+        bytes,
+        purpose,
+        ownerId: request.caller.id,
+        now: request.now,
+      });
       return { key, url: mediaUrlOf(key) };
     },
   );
@@ -35,8 +41,13 @@ export function mediaRoutes(route, platform) {
     "GET /media/:key",
     { summary: "An image that the caller may see", allow: ROLES, reply: FILE },
     async ({ caller, params }, reply) => {
-      const media = found(await db.selectFrom("media").selectAll().where("id", "=", params.key).executeTakeFirst());
-      found(media.ownerId === caller.id || (await mediaPurposes.get(media.purpose).mayRead(caller, media)));
+      const media = found(
+        await db.selectFrom("media").selectAll().where("id", "=", params.key).executeTakeFirst(),
+      );
+      found(
+        media.ownerId === caller.id ||
+          (await mediaPurposes.get(media.purpose).mayRead(caller, media)),
+      );
       return reply.type(media.contentType).send(await readFile(mediaFileOf(config, media.id)));
     },
   );

@@ -47,6 +47,13 @@ export async function up(db) {
       reason: optional("text"),
       details: required("json"),
     },
-    { indexes: [["at", "id"], ["examId", "at"], ["personId", "at"], ["action", "at"]] },
+    {
+      indexes: [
+        ["at", "id"],
+        ["examId", "at"],
+        ["personId", "at"],
+        ["action", "at"],
+      ],
+    },
   );
 }

@@ -2,7 +2,9 @@ import sharp from "sharp";
 
 /** A plain picture of any size. */
 export const plainImage = (width = 40, height = 30, background = "teal") =>
-  sharp({ create: { width, height, channels: 3, background } }).jpeg().toBuffer();
+  sharp({ create: { width, height, channels: 3, background } })
+    .jpeg()
+    .toBuffer();
 
 export function formWith(fields, bytes, fileName = "picture.jpg") {
   const form = new FormData();
@@ -35,7 +37,8 @@ export function clientOf(server, session = {}) {
 
   const verb = (method) => async (path, body) => {
     const reply = await send(method, path, body);
-    if (reply.status !== 200) throw new Error(`${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`);
+    if (reply.status !== 200)
+      throw new Error(`${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`);
     return reply.body;
   };
 
@@ -49,7 +52,8 @@ export function clientOf(server, session = {}) {
     put: verb("PUT"),
     patch: verb("PATCH"),
     delete: verb("DELETE"),
-    upload: async (purpose, bytes) => client.post("/media", formWith({ purpose }, bytes ?? (await plainImage()))),
+    upload: async (purpose, bytes) =>
+      client.post("/media", formWith({ purpose }, bytes ?? (await plainImage()))),
   };
   return client;
 }

@@ -26,7 +26,16 @@ function settableClock(start, ticks) {
  * The real server on a real database and a loopback port, with nobody in it yet. Its clock starts on
  * a Monday at 08:00. Sweeps and jobs run only on `settle()`, unless `live`, which also lets the clock tick.
  */
-export async function startServer({ mode = "school", timeZone = "Asia/Makassar", live = false, env, logger, store, now } = {}) {
+export async function startServer({
+  mode = "school",
+  timeZone = "Asia/Makassar",
+  live = false,
+  env,
+  logger,
+  store,
+  now,
+  port = 0,
+} = {}) {
   const ownStore = store ? undefined : await emptyStore();
   const sockets = [];
   const server = {
@@ -38,7 +47,7 @@ export async function startServer({ mode = "school", timeZone = "Asia/Makassar",
       const config = readConfig(mode, { ...server.store.env, ...env });
       Object.assign(server, await buildApp(config, { clock: server.clock, logger }));
       if (mode === "demo") await fillDemo(server.platform);
-      await server.app.listen({ host: "127.0.0.1", port: server.port ?? 0 });
+      await server.app.listen({ host: "127.0.0.1", port: server.port ?? port });
       server.port = server.app.server.address().port;
       server.url = `http://localhost:${server.port}`;
       server.db = server.platform.db;
@@ -67,16 +76,26 @@ export async function startServer({ mode = "school", timeZone = "Asia/Makassar",
 
     async signIn({ email, studentNumber, passcode = PASSCODE }, deviceId = randomUUID()) {
       const name = email ? { email } : { studentNumber };
-      return server.clientFor({ ...(await server.anonymous.post("/auth/login", { ...name, passcode, deviceId })), deviceId });
+      return server.clientFor({
+        ...(await server.anonymous.post("/auth/login", { ...name, passcode, deviceId })),
+        deviceId,
+      });
     },
 
     /** A connected socket. What it hears gathers in `events`, as `[name, payload]`. */
     async listen(client) {
-      const socket = io(server.url, { path: "/api/socket", transports: ["websocket"], reconnection: false, auth: { token: client.token() } });
+      const socket = io(server.url, {
+        path: "/api/socket",
+        transports: ["websocket"],
+        reconnection: false,
+        auth: { token: client.token() },
+      });
       sockets.push(socket);
       socket.events = [];
       socket.onAny((...event) => socket.events.push(event));
-      await new Promise((resolve, reject) => socket.on("connect", resolve).on("connect_error", reject));
+      await new Promise((resolve, reject) =>
+        socket.on("connect", resolve).on("connect_error", reject),
+      );
       return socket;
     },
 
@@ -116,8 +135,18 @@ export async function openSchool(options) {
   /** Registers and signs in one more person. A student joins 8A unless told otherwise. */
   school.add = async (role, fields) => {
     count += 1;
-    const asStudent = { classId: school.classA.id, studentNumber: `01234${String(count).padStart(5, "0")}` };
-    const person = { name: `Orang ${count}`, role, email: `${role}${count}@sekolah.example`, passcode: PASSCODE, ...(role === "student" && asStudent), ...fields };
+    const asStudent = {
+      classId: school.classA.id,
+      studentNumber: `01234${String(count).padStart(5, "0")}`,
+    };
+    const person = {
+      name: `Orang ${count}`,
+      role,
+      email: `${role}${count}@sekolah.example`,
+      passcode: PASSCODE,
+      ...(role === "student" && asStudent),
+      ...fields,
+    };
     await admin.post("/profiles", person);
     return school.signIn(person);
   };
@@ -126,6 +155,9 @@ export async function openSchool(options) {
   school.counselor = await school.add("counselor", { name: "Wulan Anggraini" });
   school.staff = await school.add("staff", { name: "Joko Sutrisno" });
   school.student = await school.add("student", { name: "Alya Ramadhani" });
-  school.otherStudent = await school.add("student", { name: "Bagas Pratama", classId: school.classB.id });
+  school.otherStudent = await school.add("student", {
+    name: "Bagas Pratama",
+    classId: school.classB.id,
+  });
   return school;
 }

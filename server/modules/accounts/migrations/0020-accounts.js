@@ -1,4 +1,11 @@
-import { createTable, key, link, optional, partOf, required } from "../../../platform/database/columns.js";
+import {
+  createTable,
+  key,
+  link,
+  optional,
+  partOf,
+  required,
+} from "../../../platform/database/columns.js";
 
 export async function up(db) {
   await createTable(
@@ -31,12 +38,20 @@ export async function up(db) {
       canAudit: required("boolean", false),
       createdAt: required("bigint"),
     },
-    { unique: [["authId"], ["studentNumber"]], indexes: [["classId"], ["role", "name", "id"], ["name", "id"]] },
+    {
+      unique: [["authId"], ["studentNumber"]],
+      indexes: [["classId"], ["role", "name", "id"], ["name", "id"]],
+    },
   );
   await createTable(
     db,
     "enrolments",
-    { classId: link("classes"), studentId: partOf("profiles"), joinedAt: required("bigint"), leftAt: optional("bigint") },
+    {
+      classId: link("classes"),
+      studentId: partOf("profiles"),
+      joinedAt: required("bigint"),
+      leftAt: optional("bigint"),
+    },
     { indexes: [["classId"], ["studentId"]] },
   );
   await createTable(

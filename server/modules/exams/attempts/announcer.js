@@ -9,13 +9,19 @@ const GATHER_MS = 300;
 export const monitorRoom = (examId) => `exam:${examId}`;
 
 const ANSWERED = sql`(select count(*) from answers
-  where "attemptId" = attempts.id and ("choiceIndex" is not null or text is not null))`.as("answered");
+  where "attemptId" = attempts.id and ("choiceIndex" is not null or text is not null))`.as(
+  "answered",
+);
 
 /** Attempts as `attemptProgress` rows. */
 export const selectProgress = (db) =>
   db
     .selectFrom("attempts")
-    .select(Object.keys(attemptProgress.shape).map((name) => (name === "answered" ? ANSWERED : `attempts.${name}`)));
+    .select(
+      Object.keys(attemptProgress.shape).map((name) =>
+        name === "answered" ? ANSWERED : `attempts.${name}`,
+      ),
+    );
 
 function createAnnouncer({ db, realtime, log }) {
   const changedIds = new Set();
@@ -37,7 +43,11 @@ function createAnnouncer({ db, realtime, log }) {
   function toMonitors(attempts) {
     for (const { id } of attempts) changedIds.add(id);
     if (!changedIds.size) return;
-    timer ??= setTimeout(() => tellMonitors().catch((error) => log.warn(describeError(error), "Monitor update failed")), GATHER_MS);
+    timer ??= setTimeout(
+      () =>
+        tellMonitors().catch((error) => log.warn(describeError(error), "Monitor update failed")),
+      GATHER_MS,
+    );
   }
 
   return {
@@ -46,7 +56,8 @@ function createAnnouncer({ db, realtime, log }) {
     /** For a change that the students did not make: each also hears of it, and reads their attempt again. */
     toEveryone(attempts) {
       toMonitors(attempts);
-      for (const { id, examId, studentId } of attempts) realtime.emit(rooms.person(studentId), "attempt.updated", { id, examId });
+      for (const { id, examId, studentId } of attempts)
+        realtime.emit(rooms.person(studentId), "attempt.updated", { id, examId });
     },
 
     stop: () => clearTimeout(timer),

@@ -41,9 +41,16 @@ export function keepNewest(trx, table, keyColumns, rows) {
     if (!newest.has(key) || newest.get(key).seq < row.seq) newest.set(key, row);
   }
   const updated = Object.keys(rows[0] ?? {}).filter((column) => !keyColumns.includes(column));
-  const changes = Object.fromEntries(updated.map((column) => [column, sql.ref(`excluded.${column}`)]));
+  const changes = Object.fromEntries(
+    updated.map((column) => [column, sql.ref(`excluded.${column}`)]),
+  );
   return insertAll(trx, table, [...newest.values()], (insert) =>
-    insert.onConflict((conflict) => conflict.columns(keyColumns).doUpdateSet(changes).whereRef("excluded.seq", ">", `${table}.seq`)),
+    insert.onConflict((conflict) =>
+      conflict
+        .columns(keyColumns)
+        .doUpdateSet(changes)
+        .whereRef("excluded.seq", ">", `${table}.seq`),
+    ),
   );
 }
 
@@ -67,7 +74,8 @@ async function writeBatch(trx, saves) {
   const results = [];
   for (const { attemptId, caller, answers, now } of saves) {
     const attempt = attempts.get(attemptId);
-    const rows = attempt?.studentId === caller.id ? rowsOf(attempt, answers, now) : common.notFound();
+    const rows =
+      attempt?.studentId === caller.id ? rowsOf(attempt, answers, now) : common.notFound();
     if (rows instanceof Refusal) {
       results.push(rows);
       continue;

@@ -5,7 +5,11 @@ import { deadlineFor, RUNNING_STATES, windowFor } from "../../../../rules/examAc
  * returns those attempts. A deadline never moves into the past, and one that has passed stands.
  */
 export async function refreshDeadlines(trx, exam, now) {
-  const exceptions = await trx.selectFrom("examExceptions").selectAll().where("examId", "=", exam.id).execute();
+  const exceptions = await trx
+    .selectFrom("examExceptions")
+    .selectAll()
+    .where("examId", "=", exam.id)
+    .execute();
   const exceptionOf = new Map(exceptions.map((exception) => [exception.studentId, exception]));
   const attempts = await trx
     .selectFrom("attempts")
@@ -17,8 +21,12 @@ export async function refreshDeadlines(trx, exam, now) {
     .forUpdate()
     .execute();
   for (const attempt of attempts) {
-    const deadline = Math.max(now, deadlineFor(windowFor(exam, exceptionOf.get(attempt.studentId)), attempt.startedAt));
-    if (deadline !== attempt.deadline) await trx.updateTable("attempts").set({ deadline }).where("id", "=", attempt.id).execute();
+    const deadline = Math.max(
+      now,
+      deadlineFor(windowFor(exam, exceptionOf.get(attempt.studentId)), attempt.startedAt),
+    );
+    if (deadline !== attempt.deadline)
+      await trx.updateTable("attempts").set({ deadline }).where("id", "=", attempt.id).execute();
   }
   return attempts;
 }

@@ -9,12 +9,19 @@ const SWEEP_BATCH = 100;
 /** Submits and scores those of the locked `attempts` that still run, and returns them as they now are. */
 export async function finishAttempts(trx, attempts, { now, endedBy }) {
   const running = attempts.filter(isRunning);
-  const answersOf = await readAnswers(trx, running.map(({ id }) => id), ["choiceIndex", "awardedPoints"]);
+  const answersOf = await readAnswers(
+    trx,
+    running.map(({ id }) => id),
+    ["choiceIndex", "awardedPoints"],
+  );
   const finished = [];
   for (const attempt of running) {
     const { questions } = await paperOf(trx, attempt.examId, attempt.revision);
     const { score, unmarkedEssays } = scorePaper(questions, answersOf(attempt.id));
-    const ending = now >= attempt.deadline ? { submittedAt: attempt.deadline, endedBy: "deadline" } : { submittedAt: now, endedBy };
+    const ending =
+      now >= attempt.deadline
+        ? { submittedAt: attempt.deadline, endedBy: "deadline" }
+        : { submittedAt: now, endedBy };
     const changes = { state: "submitted", score, unmarkedEssays, ...ending };
     await trx.updateTable("attempts").set(changes).where("id", "=", attempt.id).execute();
     finished.push({ ...attempt, ...changes });
@@ -24,13 +31,25 @@ export async function finishAttempts(trx, attempts, { now, endedBy }) {
 
 /** The sweep: scores every attempt whose deadline has passed, locked ones too, however long ago. */
 export async function finishOverdue(db, announcer, now) {
-  const overdue = db.selectFrom("attempts").select("id").where("state", "in", RUNNING_STATES).where("deadline", "<=", now).limit(SWEEP_BATCH);
+  const overdue = db
+    .selectFrom("attempts")
+    .select("id")
+    .where("state", "in", RUNNING_STATES)
+    .where("deadline", "<=", now)
+    .limit(SWEEP_BATCH);
   let due;
   while ((due = await overdue.execute()).length) {
     const finished = await db.transaction().execute(async (trx) => {
-      const locked = await lockAttempts(trx, due.map(({ id }) => id));
+      const locked = await lockAttempts(
+        trx,
+        due.map(({ id }) => id),
+      );
       // A teacher may have given extra time since the first read.
-      return finishAttempts(trx, locked.filter(({ deadline }) => deadline <= now), { now });
+      return finishAttempts(
+        trx,
+        locked.filter(({ deadline }) => deadline <= now),
+        { now },
+      );
     });
     announcer.toEveryone(finished);
     await yieldToRequests();

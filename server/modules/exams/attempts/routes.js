@@ -18,7 +18,12 @@ export function attemptRoutes(route, { db }, announcer) {
   const writeAnswers = createAnswerWriter(db);
 
   const ownAttempt = async (caller, id) =>
-    found(await selectAttempts(db).where("attempts.id", "=", id).where("studentId", "=", caller.id).executeTakeFirst());
+    found(
+      await selectAttempts(db)
+        .where("attempts.id", "=", id)
+        .where("studentId", "=", caller.id)
+        .executeTakeFirst(),
+    );
 
   async function open({ caller, now }, id) {
     let attempt = await ownAttempt(caller, id);
@@ -31,9 +36,15 @@ export function attemptRoutes(route, { db }, announcer) {
   }
 
   async function save({ caller, params, body, now }) {
-    const { attempt, reason, keptAside } = await writeAnswers({ attemptId: params.id, caller, answers: body.answers, now });
+    const { attempt, reason, keptAside } = await writeAnswers({
+      attemptId: params.id,
+      caller,
+      answers: body.answers,
+      now,
+    });
     announcer.toMonitors([attempt]);
-    if (reason === "other_device" && isRunning(attempt)) throw refuse.otherDevice({ details: { keptAside } });
+    if (reason === "other_device" && isRunning(attempt))
+      throw refuse.otherDevice({ details: { keptAside } });
     return { ...attempt, serverTime: now, keptAside };
   }
 
@@ -52,8 +63,10 @@ export function attemptRoutes(route, { db }, announcer) {
     },
   );
 
-  route("GET /attempts/:id", { summary: "Resume an attempt, or read its result", allow, reply: attemptReply }, (request) =>
-    open(request, request.params.id),
+  route(
+    "GET /attempts/:id",
+    { summary: "Resume an attempt, or read its result", allow, reply: attemptReply },
+    (request) => open(request, request.params.id),
   );
 
   route(
@@ -69,7 +82,12 @@ export function attemptRoutes(route, { db }, announcer) {
 
   route(
     "POST /attempts/:id/submit",
-    { summary: "Store any last answers and submit. Safe to repeat", allow, body: z.object({ answers: answers.default([]) }), reply: attemptReply },
+    {
+      summary: "Store any last answers and submit. Safe to repeat",
+      allow,
+      body: z.object({ answers: answers.default([]) }),
+      reply: attemptReply,
+    },
     async (request) => {
       const { caller, params, body, now } = request;
       if (body.answers.length) await save(request);

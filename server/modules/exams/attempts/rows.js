@@ -10,11 +10,20 @@ export const selectAttempts = (db) =>
 
 /** Holds the attempts until the transaction ends. Always in id order, so that two holders cannot deadlock. */
 export const lockAttempts = (trx, ids) =>
-  selectAttempts(trx).where(isAmong("attempts.id", ids)).orderBy("attempts.id").forUpdate("attempts").execute();
+  selectAttempts(trx)
+    .where(isAmong("attempts.id", ids))
+    .orderBy("attempts.id")
+    .forUpdate("attempts")
+    .execute();
 
 /** Returns `answersOf(attemptId)`, which gives a Map from question id to the answer's `columns`. */
 export async function readAnswers(db, attemptIds, columns) {
-  const rows = await db.selectFrom("answers").select(["attemptId", "questionId", ...columns]).where(isAmong("attemptId", attemptIds)).execute();
+  const rows = await db
+    .selectFrom("answers")
+    .select(["attemptId", "questionId", ...columns])
+    .where(isAmong("attemptId", attemptIds))
+    .execute();
   const byAttempt = groupedBy(rows, "attemptId");
-  return (attemptId) => new Map(byAttempt.get(attemptId)?.map((answer) => [answer.questionId, answer]));
+  return (attemptId) =>
+    new Map(byAttempt.get(attemptId)?.map((answer) => [answer.questionId, answer]));
 }

@@ -37,7 +37,11 @@ export async function createAttempt(trx, exam, window, student, now) {
       questionOrder: JSON.stringify(questionOrder),
       optionOrders: JSON.stringify(optionOrders),
     })
-    .onConflict((conflict) => conflict.columns(["examId", "studentId"]).doUpdateSet((eb) => ({ id: eb.ref("attempts.id") })))
+    .onConflict((conflict) =>
+      conflict
+        .columns(["examId", "studentId"])
+        .doUpdateSet((eb) => ({ id: eb.ref("attempts.id") })),
+    )
     .returning("id")
     .executeTakeFirstOrThrow();
   return id;
@@ -56,7 +60,9 @@ export async function startAttempt(db, request) {
     if (phase !== "open") throw phase === "upcoming" ? refuse.examNotOpen() : refuse.examClosed();
     // Returned, not thrown, so that the wrong guess is committed.
     const refusal = await tokenRefusal(trx, exam, request);
-    return refusal ? { refusal } : { attemptId: await createAttempt(trx, exam, window, caller, now) };
+    return refusal
+      ? { refusal }
+      : { attemptId: await createAttempt(trx, exam, window, caller, now) };
   });
   if (refusal) throw refusal;
   return attemptId;

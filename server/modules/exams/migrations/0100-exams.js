@@ -1,4 +1,11 @@
-import { createTable, key, link, optional, partOf, required } from "../../../platform/database/columns.js";
+import {
+  createTable,
+  key,
+  link,
+  optional,
+  partOf,
+  required,
+} from "../../../platform/database/columns.js";
 
 export async function up(db) {
   await createTable(

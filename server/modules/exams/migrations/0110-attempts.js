@@ -1,4 +1,11 @@
-import { createTable, key, link, optional, partOf, required } from "../../../platform/database/columns.js";
+import {
+  createTable,
+  key,
+  link,
+  optional,
+  partOf,
+  required,
+} from "../../../platform/database/columns.js";
 
 // choiceIndex counts in the teacher's order, not in the order that the student saw.
 const ANSWER = {
@@ -22,6 +29,8 @@ export async function up(db) {
       classId: link("classes", { nullable: true }),
       // Null lets the next device that opens the attempt take it.
       deviceId: optional("text"),
+      // The device that a teacher moved the attempt away from. It cannot take it back.
+      releasedDeviceId: optional("text"),
       startedAt: required("bigint"),
       deadline: required("bigint"),
       submittedAt: optional("bigint"),

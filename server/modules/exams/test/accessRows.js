@@ -12,7 +12,10 @@ export const rows = {
   "POST /exams": { may: TEACHERS, prepare: (school) => ({ body: examBody(school) }) },
   "GET /exams": { may: [...STUDENTS, ...TEACHERS, "admin"] },
   "GET /exams/:id": { may: ["teacher", "student", "classmate", "admin"], prepare: teachersExam },
-  "PUT /exams/:id": { may: ["teacher"], prepare: async (school) => ({ ...(await teachersExam(school)), body: examBody(school) }) },
+  "PUT /exams/:id": {
+    may: ["teacher"],
+    prepare: async (school) => ({ ...(await teachersExam(school)), body: examBody(school) }),
+  },
   "DELETE /exams/:id": { may: ["teacher"], prepare: teachersExam },
   "POST /exams/:id/close": { may: ["teacher"], prepare: teachersExam },
   "POST /exams/:id/token": { may: ["teacher"], prepare: teachersExam },

@@ -10,7 +10,11 @@ export async function up(db) {
     homeroomTeacherId: optional("text"),
     archivedAt: optional("bigint"),
   });
-  await createTable(db, "subjects", { id: key, name: required("text"), archivedAt: optional("bigint") });
+  await createTable(db, "subjects", {
+    id: key,
+    name: required("text"),
+    archivedAt: optional("bigint"),
+  });
   for (const table of ["classes", "subjects"]) {
     await sql`create unique index ${sql.id(`${table}_current_name`)} on ${sql.id(table)} (lower(name))
       where "archivedAt" is null`.execute(db);
