@@ -26,6 +26,10 @@ test("a student signs in by number, and the refresh token goes to the keychain a
   expect(refreshToken).toBeTruthy();
   expect(stored).not.toContain(refreshToken);
   expect(stored).not.toContain(useSession.getState().accessToken);
+
+  await signOut();
+  expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+  expect(await getItemAsync("refreshToken")).toBeNull();
 });
 
 test("requests that meet an expired token share one refresh", async () => {

@@ -1,7 +1,9 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
-import { act, renderRouter } from "expo-router/testing-library";
+import { cleanup, render } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/testing-library";
 import { signIn, signOut } from "../../services/api/auth";
 import { launch } from "../../services/launch";
 import { queryClient } from "../../services/queryCache";
@@ -45,7 +47,8 @@ export function withRealSchool(options = { live: true }) {
     useSession.setState({ language: "en" });
   });
   afterEach(async () => {
-    await act(signOut);
+    cleanup();
+    await signOut();
   });
   afterAll(async () => {
     queryClient.clear();
@@ -57,10 +60,10 @@ export function withRealSchool(options = { live: true }) {
 
 export const signInAs = (person) => signIn({ name: person.email, passcode: PASSCODE });
 
-/** Renders the whole app at a path. Timers are real, because the server is. */
-export async function openApp(initialUrl = "/") {
-  const view = renderRouter(path.join(__dirname, "../../app"), { initialUrl });
-  await act(() => jest.runOnlyPendingTimersAsync());
-  jest.useRealTimers();
-  return view;
+/** Renders the whole app at a path. `renderRouter` would fake the timers, which a real server cannot follow. */
+export function openApp(location = "/") {
+  process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
+  return render(
+    <ExpoRoot context={getMockContext(path.join(__dirname, "../../app"))} location={location} />,
+  );
 }
