@@ -1,0 +1,10 @@
+import { ROLES } from "../../rules/roles.js";
+
+/** Who gets each kind of notice, and which reads it makes out of date. */
+export const NOTICE_KINDS = {
+  exam: { roles: ["student"], outdates: ["/exams"] },
+  grade: { roles: ["student"], outdates: ["/grades", "/exams"] },
+  announcement: { roles: ROLES, outdates: ["/info"] },
+  comment: { roles: ROLES, outdates: ["/posts"] },
+  curhat: { roles: ["student", "counselor"], outdates: ["/curhat/status"] },
+};

@@ -1,0 +1,37 @@
+export default {
+  role: ["Peran", "Role"],
+  studentNumber: ["Nomor siswa", "Student number"],
+  employeeNumber: ["NIP", "Employee number"],
+  changePhoto: ["Ganti foto", "Change photo"],
+  removePhoto: ["Hapus foto", "Remove photo"],
+  passkeys: ["Kunci sandi (passkey)", "Passkeys"],
+  changePasscode: ["Ganti kode sandi", "Change passcode"],
+  currentPasscode: ["Kode sandi saat ini", "Current passcode"],
+  newPasscode: ["Kode sandi baru", "New passcode"],
+  repeatPasscode: ["Ulangi kode sandi baru", "New passcode again"],
+  savePasscode: ["Simpan kode sandi", "Save passcode"],
+  passcodeChanged: [
+    "Kode sandi diganti. Perangkat lain sudah dikeluarkan",
+    "Passcode changed. Other devices have been signed out",
+  ],
+  notices: ["Notifikasi", "Notifications"],
+  noticesHint: [
+    "Notifikasi hanya muncul saat aplikasi terbuka.",
+    "Notifications show only while the app is open.",
+  ],
+  toggles: {
+    exam: ["Ujian baru", "New exams"],
+    grade: ["Nilai yang diterbitkan", "Published grades"],
+    announcement: ["Pengumuman", "Announcements"],
+    comment: ["Komentar di kiriman saya", "Comments on my posts"],
+    curhat: ["Pesan Curhat", "Curhat messages"],
+  },
+  notice: {
+    exam: ["Ujian baru", "New exam"],
+    grade: ["Nilai sudah terbit", "Grade published"],
+    announcement: ["Pengumuman", "Announcement"],
+    comment: ["Komentar baru", "New comment"],
+    curhat: ["Ada pesan baru di Curhat", "There is a new message in Curhat"],
+  },
+  unread: ["Belum dibaca", "Unread"],
+};
