@@ -1,4 +1,4 @@
-import { color } from "../../constants/tokens";
+import { color, space } from "../../constants/tokens";
 import { inputFrame, inputText } from "../kit/TextBox";
 
 /** The kit's input look, for the browser's own controls. */
@@ -10,4 +10,6 @@ export const domInputStyle = (isInvalid) => ({
   boxSizing: "border-box",
   width: "100%",
   minWidth: 0,
+  paddingLeft: space.sm,
+  paddingRight: space.xs,
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { space, textSize } from "../../constants/tokens";
+import { font, space, textSize } from "../../constants/tokens";
 import { formatDateTime, zoneLabel } from "../../services/formats";
 import { Column, Detail, Details, Heading, Panel, Row, Title } from "../kit";
 import { ExamControls } from "./ExamControls";
@@ -50,5 +50,6 @@ export function ExamDetails({ exam }) {
 }
 
 const styles = StyleSheet.create({
-  token: { fontSize: textSize.wordmark, letterSpacing: space.sm },
+  // The title face draws 4 much like Y.
+  token: { fontFamily: font.bold, fontSize: textSize.wordmark, letterSpacing: space.xs },
 });

@@ -43,7 +43,7 @@ export function Sidebar({ navigation }) {
         <Emblem diameter={size.control} />
         <Column grow gap="none">
           <Heading>{school.name}</Heading>
-          <Detail>{`${name} · ${role ? t(`common.roles.${role}`) : ""}`}</Detail>
+          <Detail>{name}</Detail>
         </Column>
       </Row>
       {groups.map((links) => (

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ToastManager from "toastify-react-native";
-import { size, space, width } from "../../constants/tokens";
+import { space, width } from "../../constants/tokens";
 import { Notice, Tap } from "../kit";
 
 const drawnAs = (tone) =>
@@ -27,11 +27,12 @@ export function Toasts() {
       config={CARDS}
       useModal={false}
       showProgressBar={false}
-      topOffset={top + size.header + space.xs}
+      topOffset={top + space.sm}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { width: "92%", maxWidth: width.dialog, alignSelf: "center" },
+  // It lies over the page's title, and leaves the header's buttons free.
+  card: { width: "70%", maxWidth: width.dialog, alignSelf: "center" },
 });
