@@ -5,7 +5,7 @@ import multipart from "@fastify/multipart";
 import swagger from "@fastify/swagger";
 import Fastify from "fastify";
 import { jsonSchemaTransform, serializerCompiler } from "fastify-type-provider-zod";
-import { HOUR } from "../rules/schoolTime.js";
+import { HOUR, MINUTE } from "../rules/schoolTime.js";
 import { createCallers } from "./platform/callers.js";
 import { systemClock } from "./platform/clock.js";
 import { importFromModules } from "./platform/discovery.js";
@@ -62,8 +62,11 @@ async function mountApi(api, platform) {
   guardRoutes(api, platform);
   await api.register(multipart);
   await api.register(compress, {
-    threshold: 8192,
     encodings: ["gzip"],
+    threshold: 8192,
+    // A paper shrinks nearly as well at the lowest level, and a stream costs more than the work.
+    zlibOptions: { level: 1 },
+    syncThreshold: 65_536,
     globalDecompression: false,
   });
   const route = routeDeclarer(api);
@@ -78,6 +81,7 @@ export async function buildApp(config, { clock = systemClock, logger = { level: 
     logger,
     exposeHeadRoutes: false,
     pluginTimeout: 0,
+    requestTimeout: 5 * MINUTE,
     frameworkErrors: replyWithError,
     // Closing lets requests in flight finish; a 503 in Fastify's own format is not needed for that.
     return503OnClosing: false,

@@ -14,17 +14,6 @@ export const rooms = {
   classGroup: (classId) => `class:${classId}`,
 };
 
-async function relayBetweenServers(pool, log) {
-  const { createAdapter } = await import("@socket.io/postgres-adapter");
-  // The adapter's own table, for events too large for NOTIFY. The lock is for servers that start together.
-  await pool.query(`select pg_advisory_xact_lock(1);
-    create table if not exists socket_io_attachments
-      (id bigserial unique, created_at timestamptz default now(), payload bytea)`);
-  return createAdapter(pool, {
-    errorHandler: (error) => log.warn(describeError(error), "Socket relay failed"),
-  });
-}
-
 /** The one socket. Clients only listen, and ask to `watch` a room, which is checked like a read. */
 export async function createRealtime({ httpServer, pool, callers, clock, log }) {
   const io = new Server(httpServer, {
@@ -33,7 +22,7 @@ export async function createRealtime({ httpServer, pool, callers, clock, log }) 
     serveClient: false,
     maxHttpBufferSize: 4096,
   });
-  if (pool) io.adapter(await relayBetweenServers(pool, log));
+  if (pool) io.adapter(await (await import("./database/relay.js")).relayBetweenServers(pool, log));
   const watchChecks = new Map();
 
   async function mayWatch(caller, room) {

@@ -1,18 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import { importFromModules } from "../platform/discovery.js";
-import { rows as platformRows } from "./accessRows.js";
+import { callRoute, openCastSchool, tables } from "./support/accessTables.js";
 import { EVERYONE } from "./support/actors.js";
-import { openSchool, startServer } from "./support/school.js";
-
-/**
- * Each module's test/accessRows.js exports `rows`: `{ "METHOD /path": { may, prepare } }`. `may` names
- * the actors who get 200; every other one must be refused. `prepare(school, actor)` sets up a call that
- * would work, and returns its `{ params, query, body }`. It runs afresh for each actor who may.
- */
-const tables = [
-  platformRows,
-  ...(await importFromModules("test/accessRows.js")).map(({ rows }) => rows),
-];
+import { startServer } from "./support/school.js";
 
 test("every route has a row", async () => {
   const demo = await startServer({ mode: "demo" });
@@ -25,19 +14,14 @@ test("every route has a row", async () => {
 describe.each(tables)("access table %#", (rows) => {
   let school;
   beforeAll(async () => {
-    school = await openSchool();
-    school.classmate = await school.add("student");
+    school = await openCastSchool();
   });
   afterAll(() => school.close());
 
   test.each(Object.entries(rows))(
     "%s",
     async (signature, { may, prepare = () => ({}), success = 200 }) => {
-      const [method, pattern] = signature.split(" ");
-      async function call(actor, { params, query, body }) {
-        const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
-        return school[actor].send(method, `${path}?${new URLSearchParams(query)}`, body);
-      }
+      const call = (actor, prepared) => callRoute(school[actor], signature, prepared);
 
       // One call serves the refused and then the first who may, which shows that it was a good call.
       let prepared = await prepare(school, school[may[0]]);

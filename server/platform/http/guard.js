@@ -1,5 +1,6 @@
 import { DEFAULT_LANGUAGE } from "../../../rules/language.js";
 import { common } from "../refusals.js";
+import { createLimits } from "./limits.js";
 import { ANYONE } from "./routes.js";
 
 export const languageOf = (request) =>
@@ -8,6 +9,7 @@ export const languageOf = (request) =>
 
 /** Deny by default: an API route that does not say who may call it, and what it replies, stops the start. */
 export function guardRoutes(api, { clock, callers, declaredRoutes }) {
+  const admit = createLimits();
   api.addHook("onRoute", ({ method, url, config, schema }) => {
     if (!config?.allow || !schema?.response) {
       throw new Error(`${method} ${url} must declare both "allow" and "reply"`);
@@ -30,5 +32,6 @@ export function guardRoutes(api, { clock, callers, declaredRoutes }) {
       request.now,
     );
     if (!allow.includes(request.caller.role)) throw common.forbidden();
+    admit(request, reply);
   });
 }

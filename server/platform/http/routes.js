@@ -3,6 +3,7 @@ import { LANGUAGES } from "../../../rules/language.js";
 import { id } from "../../../rules/inputs/fields.js";
 import { readInput } from "../../../rules/inputs/problems.js";
 import { common } from "../refusals.js";
+import { SMALL_BODY } from "./limits.js";
 
 /** For `allow`: no sign-in is needed. */
 export const ANYONE = "anyone";
@@ -51,6 +52,7 @@ export function routeDeclarer(app) {
     if (reply) schema.response = { 200: reply };
     if (allow === ANYONE) schema.security = [];
     app.route({
+      ...(allow === ANYONE && { bodyLimit: SMALL_BODY }),
       ...options,
       method,
       url,

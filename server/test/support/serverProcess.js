@@ -10,7 +10,7 @@ export async function startProcess(env, [program, ...args] = [process.execPath, 
     env: { ...process.env, PORT: "0", ...env },
     stdio: ["ignore", "pipe", "pipe", "ipc"],
   });
-  const exited = once(child, "exit");
+  const exited = once(child, "close");
   const server = {
     child,
     output: "",
