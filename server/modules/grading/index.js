@@ -1,0 +1,1 @@
+export { rescoreAttempts } from "./rescoring.js";
