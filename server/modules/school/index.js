@@ -1,1 +1,2 @@
+export { changeRegister, selectCurrent } from "./register.js";
 export { readSchool, writeSchool } from "./settings.js";

@@ -1,0 +1,14 @@
+import { writeSetting } from "../../platform/settings.js";
+
+/**
+ * Runs `work(trx)` as the only change to the school's people, classes and calendar, on any server.
+ * Rules that span rows, such as "one admin remains", can then be checked by reading.
+ */
+export const changeRegister = (db, work) =>
+  db.transaction().execute(async (trx) => {
+    await writeSetting(trx, "lock.register", true);
+    return work(trx);
+  });
+
+export const selectCurrent = (db, table) =>
+  db.selectFrom(table).selectAll().where("archivedAt", "is", null).orderBy("name");
