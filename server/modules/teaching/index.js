@@ -1,0 +1,3 @@
+export { findClashes } from "../../../rules/timetable.js";
+export { clashRefusal } from "./clashes.js";
+export { addSlots, readSlots, removeSlots } from "./slots.js";
