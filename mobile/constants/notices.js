@@ -1,3 +1,4 @@
+import { CURHAT_ROLES } from "../../rules/community.js";
 import { ROLES } from "../../rules/roles.js";
 
 /** Who gets each kind of notice, and which reads it makes out of date. */
@@ -6,5 +7,5 @@ export const NOTICE_KINDS = {
   grade: { roles: ["student"], outdates: ["/grades", "/exams"] },
   announcement: { roles: ROLES, outdates: ["/info"] },
   comment: { roles: ROLES, outdates: ["/posts"] },
-  curhat: { roles: ["student", "counselor"], outdates: ["/curhat/status"] },
+  curhat: { roles: CURHAT_ROLES, outdates: ["/curhat/status"] },
 };

@@ -1,5 +1,6 @@
 import { Drawer } from "expo-router/drawer";
 import { StyleSheet } from "react-native";
+import { Notices } from "../../components/shell/Notices";
 import { Sidebar } from "../../components/shell/Sidebar";
 import { hasDrawer } from "../../constants/menu";
 import { color, size } from "../../constants/tokens";
@@ -10,15 +11,18 @@ export default function DrawerLayout() {
   const { role } = useProfile();
   const drawerType = useWide() ? "permanent" : "front";
   return (
-    <Drawer
-      drawerContent={(drawer) => <Sidebar {...drawer} />}
-      screenOptions={{
-        headerShown: false,
-        drawerType,
-        swipeEnabled: hasDrawer(role),
-        drawerStyle: styles.drawer,
-      }}
-    />
+    <>
+      <Notices />
+      <Drawer
+        drawerContent={(drawer) => <Sidebar {...drawer} />}
+        screenOptions={{
+          headerShown: false,
+          drawerType,
+          swipeEnabled: hasDrawer(role),
+          drawerStyle: styles.drawer,
+        }}
+      />
+    </>
   );
 }
 

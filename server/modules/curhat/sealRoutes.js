@@ -1,12 +1,13 @@
 import { sql } from "kysely";
 import { z } from "zod";
+import { CURHAT_ROLES } from "../../../rules/community.js";
 import { ROLES } from "../../../rules/roles.js";
 import { DONE } from "../../platform/http/routes.js";
 import { common } from "../../platform/refusals.js";
 import { readProfile } from "../accounts/index.js";
 import { IDENTITY_CONFIRMED, writeLog } from "./log.js";
 import { refuse } from "./refusals.js";
-import { PARTIES, selectThreadsOf, UNREAD_FOR, withLockedThread } from "./threads.js";
+import { selectThreadsOf, UNREAD_FOR, withLockedThread } from "./threads.js";
 
 const statusReply = z.object({
   awaitsConfirmation: z.boolean(),
@@ -55,7 +56,7 @@ export function sealRoutes(route, { db }, signals) {
     {
       summary:
         "How many threads are unread, and whether a passcode reset awaits a counselor's word",
-      allow: PARTIES,
+      allow: CURHAT_ROLES,
       reply: statusReply,
     },
     async ({ caller }) => {

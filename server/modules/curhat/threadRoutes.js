@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { CURHAT_ROLES } from "../../../rules/community.js";
 import { threadInput } from "../../../rules/inputs/curhat.js";
 import { timestamp } from "../../../rules/inputs/fields.js";
 import { ROLES } from "../../../rules/roles.js";
@@ -10,7 +11,6 @@ import { addMessage } from "./messages.js";
 import {
   changeThread,
   describeThread,
-  PARTIES,
   readThread,
   requireOwnPasscode,
   selectThreadsOf,
@@ -59,7 +59,7 @@ export function threadRoutes(route, { db }, signals) {
     "GET /curhat/threads",
     {
       summary: "A student's own threads, or the counselors' inbox: open threads, unread ones first",
-      allow: PARTIES,
+      allow: CURHAT_ROLES,
       query: listQuery,
       reply: listOf(threadReply),
     },

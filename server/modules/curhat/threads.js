@@ -1,11 +1,10 @@
 import { sql } from "kysely";
 import { z } from "zod";
+import { CURHAT_ROLES } from "../../../rules/community.js";
 import { timestamp } from "../../../rules/inputs/fields.js";
 import { common, found } from "../../platform/refusals.js";
 import { readProfile } from "../accounts/index.js";
 import { refuse } from "./refusals.js";
-
-export const PARTIES = ["student", "counselor"];
 
 /** The column that marks a thread unread for each side. */
 export const UNREAD_FOR = { student: "unreadForStudent", counselor: "unreadForCounselor" };
@@ -59,7 +58,7 @@ export async function requireOwnPasscode(db, caller) {
 
 /** To anyone but its parties, a thread is exactly like one that does not exist. */
 export async function readThread(db, caller, id) {
-  if (!PARTIES.includes(caller.role)) throw common.notFound();
+  if (!CURHAT_ROLES.includes(caller.role)) throw common.notFound();
   const thread = found(
     await selectThreadsOf(db, caller).where("curhatThreads.id", "=", id).executeTakeFirst(),
   );
