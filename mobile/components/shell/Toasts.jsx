@@ -11,7 +11,7 @@ const drawnAs = (tone) =>
       props?.onPress?.();
     }
     return (
-      <Tap onPress={press} style={styles.card}>
+      <Tap aria-label={text1} onPress={press} style={styles.card}>
         <Notice tone={tone} message={text1} />
       </Tap>
     );
