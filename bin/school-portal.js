@@ -17,6 +17,10 @@ Settings, as environment variables:
   DATA_DIR      folder for the database and media (./data, or ./data-demo for the demo)
   DATABASE_URL  a PostgreSQL address, to use in place of SQLite
   PUBLIC_URL    the address that people open, such as https://portal.sekolah.sch.id
+  BACKUP_DIR    folder for the daily backups (DATA_DIR/backups)
+  BACKUP_DAYS   how many days of backups to keep (7)
+  APPLE_TEAM_ID, ANDROID_CERT_SHA256
+                who signs the phone apps, for passkeys in them
   SENTRY_DSN    where the app sends crash reports (none are sent without it)`,
   );
 

@@ -101,6 +101,7 @@ export async function buildApp(config, { clock = systemClock, logger = { level: 
   await app.register(cookie, { hook: false });
   await app.register(swagger, { openapi: API_DESCRIPTION, transform: jsonSchemaTransform });
   await app.register((api) => mountApi(api, platform), { prefix: "/api" });
+  for (const { mount } of await importFromModules("site.js")) mount(app, platform);
   await app.register((site) => serveWebApp(site, config));
   await app.ready();
   return { app, platform };

@@ -9,6 +9,17 @@ const environment = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   SENTRY_DSN: z.url({ protocol: /^https?$/ }).optional(),
+  BACKUP_DIR: z.string().optional(),
+  BACKUP_DAYS: z.coerce.number().int().min(1).max(3650).default(7),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/)
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+    .pipe(z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/)))
+    .default([]),
 });
 
 const EXPECTED = {
@@ -16,6 +27,9 @@ const EXPECTED = {
   DATABASE_URL: "an address such as postgres://user:password@localhost/school",
   PUBLIC_URL: "an address such as https://portal.sekolah.sch.id",
   SENTRY_DSN: "the DSN shown in the Sentry project's settings",
+  BACKUP_DAYS: "a number from 1 to 3650",
+  APPLE_TEAM_ID: "the ten characters of the Apple developer team's ID",
+  ANDROID_CERT_SHA256: "SHA-256 fingerprints such as 14:6D:…:E5, separated by commas",
 };
 
 /** `mode` is "school" or "demo". An empty setting counts as unset. */
@@ -34,5 +48,9 @@ export function readConfig(mode, env = process.env) {
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
     sentryDsn: data.SENTRY_DSN,
+    backupDir: data.BACKUP_DIR && path.resolve(data.BACKUP_DIR),
+    backupDays: data.BACKUP_DAYS,
+    appleTeamId: data.APPLE_TEAM_ID,
+    androidCertificates: data.ANDROID_CERT_SHA256,
   };
 }

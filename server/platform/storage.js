@@ -1,6 +1,8 @@
+import { existsSync } from "node:fs";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { openDatabase } from "./database/index.js";
+import { readConfig } from "./config.js";
+import { openDatabase, sqliteFileOf } from "./database/index.js";
 import { migrate } from "./database/migrate.js";
 import { OperatorError } from "./operatorError.js";
 import { settleSetting } from "./settings.js";
@@ -11,8 +13,10 @@ function requireMode(found, { mode }, place) {
   throw new OperatorError(`${place} holds the data of ${holder}. Choose another one.`);
 }
 
+const markerOf = (config) => path.join(config.dataDir, "mode");
+
 async function claimFolder(config) {
-  const marker = path.join(config.dataDir, "mode");
+  const marker = markerOf(config);
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
   await writeFile(marker, config.mode, { flag: "wx", flush: true }).catch((error) => {
     if (error.code !== "EEXIST") throw error;
@@ -31,5 +35,23 @@ export async function openStorage(config, log = console) {
   } catch (error) {
     await storage.db.destroy();
     throw error;
+  }
+}
+
+/** The settings of a command that works on whichever DATA_DIR holds: a real school or the demo. */
+export async function readStoredConfig() {
+  const marker = markerOf(readConfig("school"));
+  return readConfig(existsSync(marker) ? await readFile(marker, "utf8") : "school");
+}
+
+/** Runs `work(db)` on the database as it stands, or `work()` if there is none. It creates nothing. */
+export async function withExistingDatabase(config, work) {
+  if (!config.databaseUrl && !existsSync(sqliteFileOf(config))) return work();
+  const { db } = await openDatabase(config, console);
+  try {
+    const tables = await db.introspection.getTables();
+    return await work(tables.some(({ name }) => name === "settings") ? db : undefined);
+  } finally {
+    await db.destroy();
   }
 }

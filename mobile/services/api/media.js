@@ -4,13 +4,14 @@ import { post, request } from "./client";
 const SLOW_LINK_MS = 120_000;
 
 /** Posts `file` ({ uri, name?, mimeType? }) as multipart, after the text `fields`. */
-export async function postFile(path, fields, file) {
+export async function postFile(path, fields, file, options) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   form.append("file", await formPartOf(file));
   return post(path, form, {
     timeout: SLOW_LINK_MS,
     headers: { "Content-Type": "multipart/form-data" },
+    ...options,
   });
 }
 

@@ -2,7 +2,7 @@ import { existsSync, readdirSync } from "node:fs";
 import { Migrator } from "kysely";
 import { moduleFolders } from "../discovery.js";
 
-async function getMigrations() {
+export async function getMigrations() {
   const migrations = {};
   for (const owner of [new URL("../", import.meta.url), ...moduleFolders()]) {
     const folder = new URL("migrations/", owner);
