@@ -14,9 +14,11 @@ export function sendDownload(reply, { fileName, contentType, bytes }) {
 export async function sendSpreadsheet(reply, { fileName, rows, widths = [] }) {
   const { default: writeExcelFile } = await import("write-excel-file/node");
   const cellOf = (cell) => {
-    const value = cell?.bold ?? cell;
+    // Every string has a `bold` method, so a heading is told by its type.
+    const isHeading = typeof cell === "object";
+    const value = isHeading ? cell?.bold : cell;
     if (value === null || value === undefined) return null;
-    const style = cell.bold === undefined ? {} : { fontWeight: "bold" };
+    const style = isHeading ? { fontWeight: "bold" } : {};
     return typeof value === "number"
       ? { value, type: Number, ...style }
       : { value, type: String, format: "@", ...style };
