@@ -20,6 +20,11 @@ export const refuse = defineRefusals({
     "Ujian ini sedang dibuka di perangkat lain. Minta gurumu memindahkannya",
     "This exam is open on another device. Ask your teacher to move it",
   ],
+  attemptMoved: [
+    409,
+    "Gurumu memindahkan ujian ini. Lanjutkan di perangkat yang baru",
+    "Your teacher moved this exam. Carry on with it on the new device",
+  ],
   attemptLocked: [
     409,
     "Ujianmu terkunci. Minta gurumu membukanya",

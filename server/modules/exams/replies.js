@@ -78,6 +78,21 @@ export const attemptStatus = z.object({
   serverTime: timestamp,
 });
 
+const violation = z.object({
+  id: string,
+  kind: string,
+  cause: string.nullable(),
+  durationMs: number.nullable(),
+  at: timestamp,
+  weight: string,
+});
+
+export const violationEvent = violation.extend({
+  attemptId: string,
+  examId: string,
+  studentId: string,
+});
+
 export const attemptReply = attemptStatus.extend({
   examId: string,
   studentId: string,
@@ -100,6 +115,8 @@ export const attemptReply = attemptStatus.extend({
       seq: number,
     }),
   ),
+  // Those that count and were not forgiven, oldest first.
+  countedViolations: z.array(violation),
   lastSeq: number,
   keptAside: number,
 });

@@ -2,19 +2,23 @@ import { z } from "zod";
 import { isRunning } from "../../../../rules/examAccess.js";
 import { EXAM_LIMITS } from "../../../../rules/examLimits.js";
 import { answerInput } from "../../../../rules/inputs/exams.js";
+import { violationInput } from "../../../../rules/inputs/violations.js";
 import { found } from "../../../platform/refusals.js";
 import { refuse } from "../refusals.js";
 import { attemptReply, attemptStatus } from "../replies.js";
 import { createAnswerWriter } from "./answerWriter.js";
+import { admitDevice, refusalForDevice } from "./devices.js";
 import { finishAttempts, finishOverdue } from "./finishing.js";
 import { lockAttempts, selectAttempts } from "./rows.js";
 import { startAttempt } from "./starting.js";
 import { describeAttempt } from "./view.js";
+import { announceViolation, recordViolation } from "./violations.js";
 
 const allow = ["student"];
 const answers = z.array(answerInput).max(EXAM_LIMITS.questions);
 
-export function attemptRoutes(route, { db }, announcer) {
+export function attemptRoutes(route, platform, announcer) {
+  const { db } = platform;
   const writeAnswers = createAnswerWriter(db);
 
   const ownAttempt = async (caller, id) =>
@@ -25,13 +29,15 @@ export function attemptRoutes(route, { db }, announcer) {
         .executeTakeFirst(),
     );
 
-  async function open({ caller, now }, id) {
+  async function open(request, id) {
+    const { caller, now } = request;
     let attempt = await ownAttempt(caller, id);
     if (isRunning(attempt) && now >= attempt.deadline) {
       await finishOverdue(db, announcer, now);
       attempt = await ownAttempt(caller, id);
     }
-    if (isRunning(attempt) && attempt.deviceId !== caller.deviceId) throw refuse.otherDevice();
+    if (isRunning(attempt) && attempt.deviceId !== caller.deviceId)
+      attempt = await admitDevice(platform, id, request);
     return describeAttempt(db, attempt, now);
   }
 
@@ -44,7 +50,7 @@ export function attemptRoutes(route, { db }, announcer) {
     });
     announcer.toMonitors([attempt]);
     if (reason === "other_device" && isRunning(attempt))
-      throw refuse.otherDevice({ details: { keptAside } });
+      throw refusalForDevice(attempt, caller.deviceId, { details: { keptAside } });
     return { ...attempt, serverTime: now, keptAside };
   }
 
@@ -81,6 +87,26 @@ export function attemptRoutes(route, { db }, announcer) {
   );
 
   route(
+    "POST /attempts/:id/violations",
+    {
+      summary: "Report a violation. Repeating its `id` only updates its length",
+      allow,
+      body: violationInput,
+      reply: attemptStatus,
+    },
+    async ({ caller, params, body, now }) => {
+      const outcome = await db.transaction().execute(async (trx) => {
+        const [attempt] = await lockAttempts(trx, [params.id]);
+        found(attempt?.studentId === caller.id);
+        const isFromOtherDevice = attempt.deviceId !== caller.deviceId;
+        return recordViolation(trx, attempt, { ...body, isFromOtherDevice }, now);
+      });
+      announceViolation(platform, outcome);
+      return { ...outcome.attempt, serverTime: now };
+    },
+  );
+
+  route(
     "POST /attempts/:id/submit",
     {
       summary: "Store any last answers and submit. Safe to repeat",
@@ -95,7 +121,8 @@ export function attemptRoutes(route, { db }, announcer) {
         const [attempt] = await lockAttempts(trx, [params.id]);
         found(attempt?.studentId === caller.id);
         if (isRunning(attempt) && now < attempt.deadline) {
-          if (attempt.deviceId !== caller.deviceId) throw refuse.otherDevice();
+          if (attempt.deviceId !== caller.deviceId)
+            throw refusalForDevice(attempt, caller.deviceId);
           if (attempt.state === "locked") throw refuse.attemptLocked();
         }
         return (await finishAttempts(trx, [attempt], { now, endedBy: "student" }))[0] ?? attempt;

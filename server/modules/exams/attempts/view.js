@@ -14,13 +14,34 @@ function shownQuestions(attempt, paper) {
   });
 }
 
+/** Leaves out late answers that the student has since given again, or changed, in time. */
+function countKeptAside(late, answers) {
+  const counted = new Map(answers.map((answer) => [answer.questionId, answer]));
+  return late.filter(({ questionId, choiceIndex, text, seq }) => {
+    const answer = counted.get(questionId);
+    if (!answer) return true;
+    return seq >= answer.seq && (choiceIndex !== answer.choiceIndex || text !== answer.text);
+  }).length;
+}
+
 /** The `attemptReply`. A finished attempt has no questions, because other classes may not have sat yet. */
 export async function describeAttempt(db, attempt, now) {
   const ofAttempt = (table) => db.selectFrom(table).where("attemptId", "=", attempt.id);
   const answers = await ofAttempt("answers")
     .select(["questionId", "choiceIndex", "text", "unsure", "seq"])
     .execute();
-  const late = await ofAttempt("lateAnswers").select("seq").execute();
+  const late = await ofAttempt("lateAnswers")
+    .select(["questionId", "choiceIndex", "text", "seq"])
+    .execute();
+  const keptAside = countKeptAside(late, answers);
+  const countedViolations = attempt.violations
+    ? await ofAttempt("violations")
+        .selectAll()
+        .where("weight", "!=", "logged")
+        .where("forgivenAt", "is", null)
+        .orderBy("at")
+        .execute()
+    : [];
   const optionOrderOf = new Map(
     attempt.questionOrder.map((id, position) => [id, attempt.optionOrders[position]]),
   );
@@ -37,6 +58,7 @@ export async function describeAttempt(db, attempt, now) {
       : [],
     answers,
     lastSeq: [...answers, ...late].reduce((highest, { seq }) => Math.max(highest, seq), 0),
-    keptAside: late.length,
+    keptAside,
+    countedViolations,
   };
 }

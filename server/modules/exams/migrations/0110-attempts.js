@@ -38,6 +38,8 @@ export async function up(db) {
       endedBy: optional("text"),
       state: required("text"),
       lockedAt: optional("bigint"),
+      // The last unlock. What a device reports later, from before it, cannot lock again.
+      unlockedAt: optional("bigint"),
       violations: required("integer", 0),
       // The violations that count towards the next lock.
       strikes: required("integer", 0),

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { STUDENTS, TEACHERS } from "../../../test/support/actors.js";
 import { examBody, publishExam, startExam } from "../../../test/support/exams.js";
 
@@ -29,5 +30,9 @@ export const rows = {
   },
   "GET /attempts/:id": { may: ["student"], prepare: studentsAttempt() },
   "PUT /attempts/:id/answers": { may: ["student"], prepare: studentsAttempt({ answers: [] }) },
+  "POST /attempts/:id/violations": {
+    may: ["student"],
+    prepare: studentsAttempt({ id: randomUUID(), kind: "left_app" }),
+  },
   "POST /attempts/:id/submit": { may: ["student"], prepare: studentsAttempt({}) },
 };
