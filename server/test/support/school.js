@@ -83,8 +83,8 @@ export async function startServer({
     },
 
     /** A connected socket. What it hears gathers in `events`, as `[name, payload]`. */
-    async listen(client) {
-      const socket = io(server.url, {
+    async listen(client, url = server.url) {
+      const socket = io(url, {
         path: "/api/socket",
         transports: ["websocket"],
         reconnection: false,
