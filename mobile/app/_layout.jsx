@@ -1,23 +1,24 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ConfirmHost } from "../components/kit/confirm";
-import { DeadEnd } from "../components/shell/DeadEnd";
+import { CrashedPage } from "../components/shell/CrashedPage";
 import { Toasts } from "../components/shell/Toasts";
 import { useLaunch } from "../hooks/useLaunch";
 import { useSessionUpkeep } from "../hooks/useSessionUpkeep";
 import { useWide } from "../hooks/useWide";
+import { startCrashReports } from "../services/crashReports";
 import { persistOptions, queryClient } from "../services/queryCache";
 import { useSession } from "../stores/session";
 
-export const ErrorBoundary = ({ retry }) => (
-  <DeadEnd message="common.crashed" action="common.retry" onPress={retry} />
-);
+export const ErrorBoundary = CrashedPage;
 
 function Routes() {
   const isSignedIn = useSession((session) => Boolean(session.profile));
   useSessionUpkeep();
+  useEffect(() => void startCrashReports(), [isSignedIn]);
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isSignedIn}>
