@@ -7,6 +7,8 @@ const UNTRANSPILED = [
   "@sentry",
   "@infinitered",
   "@native-html",
+  "character-entities",
+  "stringify-entities",
   "toastify-react-native",
   "uuid",
 ];
