@@ -1,24 +1,17 @@
 import Heart from "lucide-react-native/icons/heart";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from "react-native-reanimated";
 import { color, size } from "../../constants/tokens";
 import { useLike } from "../../hooks/useLike";
+import { Beat } from "./Beat";
 import { Counter } from "./Counter";
-
-const BEAT = { duration: 120 };
 
 export function LikeButton({ post }) {
   const { t } = useTranslation();
   const { liked, likeCount, toggle } = useLike(post);
-  const scale = useSharedValue(1);
-  const beating = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [beats, setBeats] = useState(0);
   function press() {
-    if (!liked) scale.set(withSequence(withTiming(1.4, BEAT), withTiming(1, BEAT)));
+    if (!liked) setBeats(beats + 1);
     toggle();
   }
   return (
@@ -29,14 +22,14 @@ export function LikeButton({ post }) {
       count={likeCount}
       onPress={press}
     >
-      <Animated.View style={beating}>
+      <Beat count={beats}>
         <Heart
           color={liked ? color.red : color.navy}
           fill={liked ? color.red : "none"}
           size={size.icon}
           aria-hidden
         />
-      </Animated.View>
+      </Beat>
     </Counter>
   );
 }
