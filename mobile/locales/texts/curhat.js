@@ -80,6 +80,7 @@ export default {
       profile_audit_revoked: ["Hak audit {{name}} dicabut", "Audit rights taken from {{name}}"],
       profile_created: ["Akun guru BK {{name}} dibuat", "Counselor account made for {{name}}"],
       profile_changed: ["Akun {{name}} diubah", "Account of {{name}} changed"],
+      profile_passcode_issued: ["Kartu masuk {{name}} dibuat", "Login card made for {{name}}"],
       profile_passcode_reset: ["Kode sandi {{name}} diatur ulang", "Passcode of {{name}} reset"],
     },
   },

@@ -5,7 +5,12 @@ export const AUDITED = "curhat.audited";
 export const IDENTITY_CONFIRMED = "curhat.identity_confirmed";
 
 const FLAG_ACTIONS = ["profile.audit_granted", "profile.audit_revoked"];
-const ACCOUNT_ACTIONS = ["profile.created", "profile.changed", "profile.passcode_reset"];
+const ACCOUNT_ACTIONS = [
+  "profile.created",
+  "profile.changed",
+  "profile.passcode_issued",
+  "profile.passcode_reset",
+];
 const COLUMNS = ["id", "at", "action", "actorId", "personId", "reason"];
 
 export const writeLog = (db, { caller, now }, entry) =>
