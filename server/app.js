@@ -8,6 +8,7 @@ import { jsonSchemaTransform, serializerCompiler } from "fastify-type-provider-z
 import { HOUR, MINUTE } from "../rules/schoolTime.js";
 import { createCallers } from "./platform/callers.js";
 import { systemClock } from "./platform/clock.js";
+import { createSharedCommit } from "./platform/database/sharedCommit.js";
 import { importFromModules } from "./platform/discovery.js";
 import { replyWithError } from "./platform/http/errors.js";
 import { guardRoutes, languageOf } from "./platform/http/guard.js";
@@ -47,6 +48,7 @@ async function createPlatform(app, config, clock) {
   });
   return {
     db,
+    sharedCommit: createSharedCommit({ db, pool }),
     config,
     clock,
     log,

@@ -6,6 +6,7 @@ import { MINUTE } from "../../rules/schoolTime.js";
 import { guardRoutes } from "../platform/http/guard.js";
 import { DONE, routeDeclarer } from "../platform/http/routes.js";
 import { createScheduler, enqueueJob } from "../platform/jobs.js";
+import { readSetting, writeSetting } from "../platform/settings.js";
 import { formWith, plainImage } from "./support/client.js";
 import { openSchool } from "./support/school.js";
 
@@ -105,5 +106,21 @@ test("a job runs on one server, and again only if it failed", async () => {
   expect(runs).toEqual([
     ["halo", 1],
     ["halo", 2],
+  ]);
+});
+
+test("of the writes that share a commit, one that fails is undone alone", async () => {
+  const write = (name) =>
+    school.platform.sharedCommit(async (trx) => {
+      await writeSetting(trx, name, true);
+      if (name === "second") throw new Error("refused");
+    });
+  const names = ["first", "second", "third"];
+  const outcomes = await Promise.allSettled(names.map(write));
+  expect(outcomes.map(({ status }) => status)).toEqual(["fulfilled", "rejected", "fulfilled"]);
+  expect(await Promise.all(names.map((name) => readSetting(school.db, name)))).toEqual([
+    true,
+    undefined,
+    true,
   ]);
 });
