@@ -1,10 +1,11 @@
-import { parentPort, workerData } from "node:worker_threads";
+import { parentPort } from "node:worker_threads";
 import { Refusal } from "../refusals.js";
 
-const { moduleUrl, name, inputs } = workerData;
-try {
-  parentPort.postMessage({ result: await (await import(moduleUrl))[name](...inputs) });
-} catch (error) {
-  if (!(error instanceof Refusal)) throw error;
-  parentPort.postMessage({ refusal: { ...error } });
-}
+parentPort.on("message", async ({ moduleUrl, name, inputs }) => {
+  try {
+    parentPort.postMessage({ result: await (await import(moduleUrl))[name](...inputs) });
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    parentPort.postMessage({ refusal: { ...error } });
+  }
+});

@@ -1,0 +1,1 @@
+export { formulaSheet, sheetOfPaper } from "./formulas/drawings.js";
