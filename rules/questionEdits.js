@@ -1,3 +1,5 @@
+import { OPTION_LETTERS } from "./examLimits.js";
+
 const DEFAULT_OPTIONS = 4;
 
 /** A new question follows the shape of the last one of its kind, since a paper is usually uniform. */
@@ -15,6 +17,17 @@ export function blankQuestion(kind, earlier) {
     modelAnswer: null,
     points: model?.points ?? 1,
   };
+}
+
+/** An essay keeps the options that it had as lines of its text, where they are often its parts. */
+export function withKind(question, kind) {
+  if (kind === question.kind) return question;
+  const parts = question.options.flatMap((option, index) =>
+    option ? `${OPTION_LETTERS[index].toLowerCase()}. ${option}` : [],
+  );
+  const { options, optionImageUrls, pinnedOptions, correctIndex } = blankQuestion(kind, []);
+  const text = [question.text, ...parts].join("\n");
+  return { ...question, kind, text, options, optionImageUrls, pinnedOptions, correctIndex };
 }
 
 /** The key, the pins and the images stay with the options that they belonged to. */

@@ -35,6 +35,20 @@ export function partsOf(text) {
   return parts.filter((part) => part.text !== "");
 }
 
+/** Lines of parts. A formula that was typed over several lines stays whole. */
+export function linesOf(text) {
+  const lines = [[]];
+  for (const part of partsOf(text)) {
+    const [first, ...rest] = part.text?.split("\n").map((words) => ({ text: words })) ?? [part];
+    lines.at(-1).push(first);
+    lines.push(...rest.map((start) => [start]));
+  }
+  return lines;
+}
+
+/** Parts as plain words, for a screen reader or for want of a drawing. */
+export const spokenOf = (parts) => parts.map(({ text, tex }) => text ?? tex).join("");
+
 export const formulasIn = (texts) => [
   ...new Set(texts.flatMap(partsOf).flatMap(({ tex }) => tex ?? [])),
 ];
@@ -46,3 +60,13 @@ export const ARABIC = "\\u0600-\\u06FF\\u0750-\\u077F\\u08A0-\\u08FF\\uFB50-\\uF
 const ARABIC_LETTER = new RegExp(`[${ARABIC}]`);
 
 export const hasArabic = (text) => ARABIC_LETTER.test(text);
+
+/** TeX's letters are smaller than Arimo's at the same size. */
+export const FORMULA_SCALE = 1.15;
+
+/** The attributes of the SVG paths that draw one piece of a formula. */
+export const pathsOf = ({ shapes }, outlines) =>
+  shapes.map(([outline, scaleX, scaleY, x, y]) => ({
+    d: outlines[outline],
+    transform: `matrix(${scaleX} 0 0 ${scaleY} ${x} ${y})`,
+  }));

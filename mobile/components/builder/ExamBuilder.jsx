@@ -87,7 +87,7 @@ export function ExamBuilder({ exam }) {
         }
       >
         <ExamSettings isCreator={!exam || exam.createdBy === profile.id} />
-        <QuestionList isFrozen={exam?.attemptCount > 0} />
+        <QuestionList examId={exam?.id} isFrozen={exam?.attemptCount > 0} />
         {isPreviewing ? (
           <PaperPreview questions={values.questions} onClose={() => setPreviewing(false)} />
         ) : null}

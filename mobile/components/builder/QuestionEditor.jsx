@@ -7,6 +7,7 @@ import { size } from "../../constants/tokens";
 import { Field, ImageSlot, NumberBox } from "../form";
 import { Button, Column, Row, TextBox } from "../kit";
 import { OptionEditor } from "./OptionEditor";
+import { TypesetPreview } from "./TypesetPreview";
 
 /**
  * Edits one question. `errors` has the question's shape, with messages for values. `isFrozen` leaves
@@ -37,6 +38,7 @@ export function QuestionEditor({ question, onChange, errors = {}, isFrozen, prev
         : null}
       {textField("text", t("builder.questionText"), {
         lines: 3,
+        hint: t("questions.formulaHint"),
         autoFocus: !question.text && !question.imageUrl,
       })}
       {question.kind === "essay" ? (
@@ -73,6 +75,7 @@ export function QuestionEditor({ question, onChange, errors = {}, isFrozen, prev
           </Column>
         </Field>
       )}
+      <TypesetPreview question={question} />
       <ImageSlot
         purpose="question"
         label={t("questions.image")}

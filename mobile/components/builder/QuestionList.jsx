@@ -5,8 +5,9 @@ import { EXAM_LIMITS } from "../../../rules/examLimits.js";
 import { useQuestionActions } from "../../hooks/useQuestionActions";
 import { Button, ButtonRow, Column, Detail, Notice, Row, Title } from "../kit";
 import { QuestionRow } from "./QuestionRow";
+import { QuestionSources } from "./QuestionSources";
 
-export function QuestionList({ isFrozen }) {
+export function QuestionList({ examId, isFrozen }) {
   const { t } = useTranslation();
   const { values, errors } = useFormikContext();
   const { openId, actions } = useQuestionActions();
@@ -39,7 +40,8 @@ export function QuestionList({ isFrozen }) {
         />
       ))}
       {isFrozen || questions.length >= EXAM_LIMITS.questions ? null : (
-        <ButtonRow>
+        <>
+<ButtonRow>
           <Button
             look="outlined"
             icon={Plus}
@@ -52,7 +54,8 @@ export function QuestionList({ isFrozen }) {
             label={t("builder.addEssay")}
             onPress={() => actions.add("essay")}
           />
-        </ButtonRow>
+</ButtonRow>
+<QuestionSources examId={examId} subjectId={values.subjectId} room={EXAM_LIMITS.questions - questions.length} onAdd={actions.append} /></>
       )}
     </Column>
   );

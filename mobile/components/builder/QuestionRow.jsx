@@ -3,13 +3,23 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { OPTION_LETTERS } from "../../../rules/examLimits.js";
+import { partsOf } from "../../../rules/richText.js";
 import { Badge, Button, ButtonRow, IconButton, ListRow, Panel } from "../kit";
+import { needsTypesetting, RichText } from "../questions/RichText";
 import { QuestionEditor } from "./QuestionEditor";
 
 const EXCERPT_LENGTH = 90;
 
-const excerptOf = (text) =>
-  text.length > EXCERPT_LENGTH ? `${text.slice(0, EXCERPT_LENGTH)}…` : text;
+/** The start of a text, which never ends within a formula. */
+function excerptOf(text) {
+  let excerpt = "";
+  for (const { text: words, source } of partsOf(text)) {
+    const room = EXCERPT_LENGTH - excerpt.length;
+    if (room <= 0 || words?.length > room) return `${excerpt}${words?.slice(0, Math.max(0, room)) ?? ""}…`;
+    excerpt += source ?? words;
+  }
+  return excerpt;
+}
 
 /** One line a question, which opens into its editor. Typing in one redraws no other. */
 export const QuestionRow = memo(function QuestionRow({
@@ -76,13 +86,13 @@ export const QuestionRow = memo(function QuestionRow({
     );
   }
 
+  const excerpt = excerptOf(question.text);
+  const isTypeset = needsTypesetting(excerpt);
   const letter = OPTION_LETTERS[question.correctIndex];
   return (
     <ListRow
       heading={heading}
-      detail={
-        excerptOf(question.text) || t(question.imageUrl ? "questions.image" : "builder.unwritten")
-      }
+      detail={!isTypeset && (excerpt || t(question.imageUrl ? "questions.image" : "builder.unwritten"))}
       onPress={() => actions.open(question.id)}
       actions={movers}
       badges={
@@ -97,6 +107,6 @@ export const QuestionRow = memo(function QuestionRow({
           {hasErrors ? <Badge tone="bad" label={t("builder.unfinished")} /> : null}
         </>
       }
-    />
+    >{isTypeset ? <RichText text={excerpt} /> : null}</ListRow>
   );
 });

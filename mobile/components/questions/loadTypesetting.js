@@ -1,0 +1,3 @@
+import { loadArabicFont, TypesetText } from "./TypesetText";
+
+export const loadTypesetting = async () => ({ loadArabicFont, TypesetText });
