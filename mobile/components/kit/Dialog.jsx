@@ -7,6 +7,7 @@ import { Body, Title } from "./Typography";
 /**
  * Render it while it is open. `tone` gives it a large icon. On Android a Modal takes the app's
  * focus, so the exam runner passes `inView` and places the dialog last in its own root view.
+ * `footer` stays in view while the rest scrolls.
  */
 export function Dialog({
   title,
@@ -16,6 +17,7 @@ export function Dialog({
   onClose,
   inView,
   wide,
+  footer,
   children,
 }) {
   const sheet = (
@@ -41,6 +43,7 @@ export function Dialog({
             {children}
           </Column>
         </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -69,5 +72,6 @@ const styles = StyleSheet.create({
   },
   wide: { maxWidth: width.reading },
   content: { padding: space.md },
+  footer: { padding: space.sm, gap: space.sm, borderTopWidth: size.line, borderColor: color.rule },
   icon: { alignSelf: "center" },
 });
