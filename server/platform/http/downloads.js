@@ -1,3 +1,5 @@
+export const XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
 /** Sends bytes as a download. The name may hold users' text, so it is percent-encoded. */
 export function sendDownload(reply, { fileName, contentType, bytes }) {
   const encoded = encodeURIComponent(fileName.toWellFormed()).replace(/['()*]/g, escape);
@@ -29,7 +31,7 @@ export async function sendSpreadsheet(reply, { fileName, rows, widths = [] }) {
   );
   return sendDownload(reply, {
     fileName,
-    contentType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+    contentType: XLSX_TYPE,
     bytes: await sheet.toBuffer(),
   });
 }
