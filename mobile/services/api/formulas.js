@@ -29,7 +29,7 @@ export async function fetchDrawing(tex) {
 
 export const formulaDrawing = (tex) => ({
   queryKey: ["formula", tex],
-  queryFn: () => fetchDrawing(tex),
+  queryFn: () => carried.get(tex) ?? fetchDrawing(tex),
   initialData: () => carried.get(tex),
   staleTime: "static",
   meta: { secret: true },
