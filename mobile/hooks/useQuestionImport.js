@@ -30,7 +30,8 @@ export function useQuestionImport(onAdd) {
 
   const reading = useMutation({
     mutationFn({ file, text }) {
-      if (file?.size > IMPORT_MAX_BYTES) throw new Error(t("questions.tooLarge", { megabytes: IMPORT_MAX_MEGABYTES }));
+      if (file?.size > IMPORT_MAX_BYTES)
+        throw new Error(t("questions.tooLarge", { megabytes: IMPORT_MAX_MEGABYTES }));
       return file ? readQuestionFile(file) : readPastedQuestions(text);
     },
     onSuccess(reply, { file }) {
@@ -42,7 +43,8 @@ export function useQuestionImport(onAdd) {
   });
 
   const adding = useMutation({
-    mutationFn: () => withPicturesUploaded(items.filter(({ isTaken }) => isTaken).map(({ question }) => question)),
+    mutationFn: () =>
+      withPicturesUploaded(items.filter(({ isTaken }) => isTaken).map(({ question }) => question)),
     onSuccess(questions) {
       onAdd(questions);
       setPreview(undefined);
@@ -51,7 +53,8 @@ export function useQuestionImport(onAdd) {
   });
 
   const change = useCallback(
-    (id, fields) => setItems((all) => all.map((item) => (item.id === id ? { ...item, ...fields } : item))),
+    (id, fields) =>
+      setItems((all) => all.map((item) => (item.id === id ? { ...item, ...fields } : item))),
     [],
   );
 

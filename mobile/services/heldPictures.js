@@ -15,7 +15,10 @@ export const holdPictures = (pictures) =>
     const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
     const uri = localUriOf(bytes, `${key}.jpg`);
     // Built with its options, which keep it off the device's store of reads.
-    queryClient.getQueryCache().build(queryClient, queryClient.defaultQueryOptions(localImage(url))).setData(uri);
+    queryClient
+      .getQueryCache()
+      .build(queryClient, queryClient.defaultQueryOptions(localImage(url)))
+      .setData(uri);
     held.set(url, { uri });
     return url;
   });

@@ -16,13 +16,23 @@ test("an escaped dollar sign is shown plain", () => {
   expect(spokenOf(partsOf("\\$x\\$"))).toBe("$x$");
 });
 
-const mixed = fc.array(fc.constantFrom("$", "\\(", "\\)", "x", " ", "1", "\n", "نِصْفٌ", "؟")).map((pieces) => pieces.join(""));
+const mixed = fc
+  .array(fc.constantFrom("$", "\\(", "\\)", "x", " ", "1", "\n", "نِصْفٌ", "؟"))
+  .map((pieces) => pieces.join(""));
 
 test("splitting a text loses none of it", () =>
   fc.assert(
     fc.property(mixed, (text) => {
-      expect(partsOf(text).map((part) => part.source ?? part.text).join("")).toBe(text);
-      expect(runsOf(text).map((run) => run.text).join("")).toBe(text);
+      expect(
+        partsOf(text)
+          .map((part) => part.source ?? part.text)
+          .join(""),
+      ).toBe(text);
+      expect(
+        runsOf(text)
+          .map((run) => run.text)
+          .join(""),
+      ).toBe(text);
     }),
   ));
 
@@ -37,5 +47,9 @@ test.each([
 });
 
 test("a Latin line that opens in Arabic is marked, as is a number after Arabic", () => {
-  expect(directedRunsOf("نِصْفٌ 2 kali").map((run) => run.text)).toEqual(["\u200E", "نِصْفٌ", "\u200E 2 kali"]);
+  expect(directedRunsOf("نِصْفٌ 2 kali").map((run) => run.text)).toEqual([
+    "\u200E",
+    "نِصْفٌ",
+    "\u200E 2 kali",
+  ]);
 });

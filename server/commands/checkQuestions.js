@@ -5,7 +5,12 @@ function summaryOf({ items, problems }) {
   return {
     questions: items
       .filter(({ isReady }) => isReady)
-      .map(({ question: { kind, text, options, correctIndex } }) => ({ kind, text, options, correctIndex })),
+      .map(({ question: { kind, text, options, correctIndex } }) => ({
+        kind,
+        text,
+        options,
+        correctIndex,
+      })),
     problems: [
       ...items.flatMap(({ number, problems: own }) => own.map((message) => ({ number, message }))),
       ...problems,
@@ -17,7 +22,8 @@ function linesOf({ number, question: { text, picture, options, correctIndex } })
   return [
     `${number}. ${text}${picture === null ? "" : " [picture]"}`,
     ...options.map(
-      (option, index) => `  ${index === correctIndex ? "*" : " "}${OPTION_LETTERS[index]}. ${option || "[picture]"}`,
+      (option, index) =>
+        `  ${index === correctIndex ? "*" : " "}${OPTION_LETTERS[index]}. ${option || "[picture]"}`,
     ),
   ];
 }

@@ -9,7 +9,12 @@ export function AddFooter({ count, room, busy, onAdd, onClose }) {
       {count > room ? <Notice tone="bad" message={t("questions.noRoom", { room })} /> : null}
       <ButtonRow>
         <Button look="outlined" label={t("common.close")} onPress={onClose} />
-        <Button label={t("questions.add", { count })} disabled={!count || count > room} busy={busy} onPress={onAdd} />
+        <Button
+          label={t("questions.add", { count })}
+          disabled={!count || count > room}
+          busy={busy}
+          onPress={onAdd}
+        />
       </ButtonRow>
     </>
   );

@@ -41,21 +41,27 @@ export function QuestionList({ examId, isFrozen }) {
       ))}
       {isFrozen || questions.length >= EXAM_LIMITS.questions ? null : (
         <>
-<ButtonRow>
-          <Button
-            look="outlined"
-            icon={Plus}
-            label={t("builder.addChoice")}
-            onPress={() => actions.add("choice")}
+          <ButtonRow>
+            <Button
+              look="outlined"
+              icon={Plus}
+              label={t("builder.addChoice")}
+              onPress={() => actions.add("choice")}
+            />
+            <Button
+              look="outlined"
+              icon={Plus}
+              label={t("builder.addEssay")}
+              onPress={() => actions.add("essay")}
+            />
+          </ButtonRow>
+          <QuestionSources
+            examId={examId}
+            subjectId={values.subjectId}
+            room={EXAM_LIMITS.questions - questions.length}
+            onAdd={actions.append}
           />
-          <Button
-            look="outlined"
-            icon={Plus}
-            label={t("builder.addEssay")}
-            onPress={() => actions.add("essay")}
-          />
-</ButtonRow>
-<QuestionSources examId={examId} subjectId={values.subjectId} room={EXAM_LIMITS.questions - questions.length} onAdd={actions.append} /></>
+        </>
       )}
     </Column>
   );

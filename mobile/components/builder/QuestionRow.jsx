@@ -15,7 +15,8 @@ function excerptOf(text) {
   let excerpt = "";
   for (const { text: words, source } of partsOf(text)) {
     const room = EXCERPT_LENGTH - excerpt.length;
-    if (room <= 0 || words?.length > room) return `${excerpt}${words?.slice(0, Math.max(0, room)) ?? ""}…`;
+    if (room <= 0 || words?.length > room)
+      return `${excerpt}${words?.slice(0, Math.max(0, room)) ?? ""}…`;
     excerpt += source ?? words;
   }
   return excerpt;
@@ -92,7 +93,9 @@ export const QuestionRow = memo(function QuestionRow({
   return (
     <ListRow
       heading={heading}
-      detail={!isTypeset && (excerpt || t(question.imageUrl ? "questions.image" : "builder.unwritten"))}
+      detail={
+        !isTypeset && (excerpt || t(question.imageUrl ? "questions.image" : "builder.unwritten"))
+      }
       onPress={() => actions.open(question.id)}
       actions={movers}
       badges={
@@ -107,6 +110,8 @@ export const QuestionRow = memo(function QuestionRow({
           {hasErrors ? <Badge tone="bad" label={t("builder.unfinished")} /> : null}
         </>
       }
-    >{isTypeset ? <RichText text={excerpt} /> : null}</ListRow>
+    >
+      {isTypeset ? <RichText text={excerpt} /> : null}
+    </ListRow>
   );
 });

@@ -27,12 +27,28 @@ export function QuestionSources({ examId, subjectId, room, onAdd }) {
   return (
     <>
       <ButtonRow>
-        <Button look="outlined" icon={FileUp} label={t("questions.import")} onPress={() => setOpen("import")} />
-        <Button look="outlined" icon={Library} label={t("questions.reuse")} onPress={() => setOpen("reuse")} />
+        <Button
+          look="outlined"
+          icon={FileUp}
+          label={t("questions.import")}
+          onPress={() => setOpen("import")}
+        />
+        <Button
+          look="outlined"
+          icon={Library}
+          label={t("questions.reuse")}
+          onPress={() => setOpen("reuse")}
+        />
       </ButtonRow>
       {open === "import" ? <ImportStep importing={importing} room={room} onClose={close} /> : null}
       {open === "reuse" ? (
-        <ReuseDialog examId={examId} subjectId={subjectId} room={room} onAdd={add} onClose={close} />
+        <ReuseDialog
+          examId={examId}
+          subjectId={subjectId}
+          room={room}
+          onAdd={add}
+          onClose={close}
+        />
       ) : null}
     </>
   );

@@ -15,22 +15,44 @@ function ExportButton({ run, ...button }) {
 
 export function ExportChoices({ exam }) {
   const { t } = useTranslation();
-  if (!exam.questions?.length) return <Empty message={t(exam.questions ? "questions.noneToExport" : "questions.authorsOnly")} />;
+  if (!exam.questions?.length)
+    return (
+      <Empty message={t(exam.questions ? "questions.noneToExport" : "questions.authorsOnly")} />
+    );
   return (
     <>
       <Heading>{`${exam.title} · ${t("common.questions", { count: exam.questions.length })}`}</Heading>
       <Panel title={t("questions.onPaper")}>
         <Detail>{t("questions.onPaperHint")}</Detail>
         <ButtonRow>
-          <ExportButton icon={Printer} label={t("questions.printPaper")} run={() => printPaper(exam)} />
-          <ExportButton look="outlined" icon={KeyRound} label={t("questions.printKey")} run={() => printKey(exam)} />
+          <ExportButton
+            icon={Printer}
+            label={t("questions.printPaper")}
+            run={() => printPaper(exam)}
+          />
+          <ExportButton
+            look="outlined"
+            icon={KeyRound}
+            label={t("questions.printKey")}
+            run={() => printKey(exam)}
+          />
         </ButtonRow>
       </Panel>
       <Panel title={t("questions.asFile")}>
         <Detail>{t("questions.asFileHint")}</Detail>
         <ButtonRow>
-          <ExportButton look="outlined" icon={FileSpreadsheet} label={t("common.download")} run={() => downloadQuestions(exam, "xlsx")} />
-          <ExportButton look="outlined" icon={FileText} label={t("questions.downloadGift")} run={() => downloadQuestions(exam, "gift")} />
+          <ExportButton
+            look="outlined"
+            icon={FileSpreadsheet}
+            label={t("common.download")}
+            run={() => downloadQuestions(exam, "xlsx")}
+          />
+          <ExportButton
+            look="outlined"
+            icon={FileText}
+            label={t("questions.downloadGift")}
+            run={() => downloadQuestions(exam, "gift")}
+          />
         </ButtonRow>
       </Panel>
     </>

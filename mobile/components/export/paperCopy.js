@@ -1,7 +1,14 @@
 import { NotoNaskhArabic_400Regular } from "@expo-google-fonts/noto-naskh-arabic/400Regular";
 import { Asset } from "expo-asset";
 import { OPTION_LETTERS } from "../../../rules/examLimits.js";
-import { FORMULA_SCALE, formulasIn, linesOf, pathsOf, spokenOf, textsOf } from "../../../rules/richText.js";
+import {
+  FORMULA_SCALE,
+  formulasIn,
+  linesOf,
+  pathsOf,
+  spokenOf,
+  textsOf,
+} from "../../../rules/richText.js";
 import { directedRunsOf, isRightToLeft } from "../../../rules/writingDirection.js";
 import { translator } from "../../locales";
 import { fetchDrawing } from "../../services/api/formulas";
@@ -38,7 +45,9 @@ const fetchAll = async (keys, fetchOne) =>
 function pieceOf(piece, outlines) {
   const { width, above, below } = piece;
   const em = (length) => `${((length * FORMULA_SCALE) / 1000).toFixed(3)}em`;
-  const paths = pathsOf(piece, outlines).map(({ d, transform }) => html`<path d="${d}" transform="${transform}" />`);
+  const paths = pathsOf(piece, outlines).map(
+    ({ d, transform }) => html`<path d="${d}" transform="${transform}" />`,
+  );
   const style = `width:${em(width)};height:${em(above + below)};vertical-align:${em(-below)}`;
   return html`<svg viewBox="0 ${-above} ${width} ${above + below}" style="${style}">${paths}</svg>`;
 }
@@ -47,7 +56,9 @@ function pieceOf(piece, outlines) {
 async function writerFor(texts) {
   const drawings = await fetchAll(formulasIn(texts), fetchDrawing);
   const wordsOf = (text) =>
-    directedRunsOf(text).map((run) => (run.isArabic ? html`<span lang="ar">${run.text}</span>` : run.text));
+    directedRunsOf(text).map((run) =>
+      run.isArabic ? html`<span lang="ar">${run.text}</span>` : run.text,
+    );
   function partOf({ text, tex }) {
     const { pieces, outlines } = drawings.get(tex) ?? {};
     return pieces?.length ? pieces.map((piece) => pieceOf(piece, outlines)) : wordsOf(text ?? tex);
@@ -61,7 +72,9 @@ async function writerFor(texts) {
 
 function print(exam, title, body) {
   const minutes = translator.t("common.minutes", { count: exam.durationMin });
-  const subtitle = [exam.subjectName, exam.classNames.join(", "), minutes].filter(Boolean).join(" · ");
+  const subtitle = [exam.subjectName, exam.classNames.join(", "), minutes]
+    .filter(Boolean)
+    .join(" · ");
   return printReport({ title, subtitle, body, style: styleOf() });
 }
 
@@ -78,7 +91,9 @@ export async function printPaper(exam) {
     kind === "essay"
       ? Array(ESSAY_LINES).fill(html`<div class="rule"></div>`)
       : options.map((option, index) => item(OPTION_LETTERS[index], option, optionImageUrls[index]));
-  const blanks = ["common.name", "common.class", "common.date"].map((key) => html`<div class="rule">${t(key)}:</div>`);
+  const blanks = ["common.name", "common.class", "common.date"].map(
+    (key) => html`<div class="rule">${t(key)}:</div>`,
+  );
   const body = questions.map((question, index) => {
     const { passage, text, imageUrl } = question;
     const opensPassage = passage && passage !== questions[index - 1]?.passage;
@@ -90,7 +105,8 @@ export async function printPaper(exam) {
 
 export async function printKey(exam) {
   const { t } = translator;
-  const answerOf = ({ options, correctIndex, modelAnswer }) => options[correctIndex] ?? modelAnswer ?? "";
+  const answerOf = ({ options, correctIndex, modelAnswer }) =>
+    options[correctIndex] ?? modelAnswer ?? "";
   const written = await writerFor(exam.questions.map(answerOf));
   const rows = exam.questions.map((question, index) => [
     index + 1,

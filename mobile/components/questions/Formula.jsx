@@ -21,7 +21,12 @@ function Piece({ piece, outlines, label }) {
       {...(label ? { role: "img", "aria-label": label } : { "aria-hidden": true })}
       style={[styles.piece, { width: pixels(width), height: pixels(height) }]}
     >
-      <Svg width="100%" height="100%" viewBox={`0 ${-MIDLINE - reach} ${width} ${height}`} style={styles.drawing}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 ${-MIDLINE - reach} ${width} ${height}`}
+        style={styles.drawing}
+      >
         {pathsOf(piece, outlines).map((path, index) => (
           <Path key={index} fill={color.ink} {...path} />
         ))}

@@ -12,7 +12,11 @@ const PlainText = ({ text, ...body }) => (
 
 function LoadingTypesetText(props) {
   const { TypesetText, arabicFont } = useTypesetting([props.text]);
-  return TypesetText ? <TypesetText arabicFont={arabicFont} {...props} /> : <PlainText {...props} />;
+  return TypesetText ? (
+    <TypesetText arabicFont={arabicFont} {...props} />
+  ) : (
+    <PlainText {...props} />
+  );
 }
 
 /** A teacher's words in a question, an option or a passage, with their formulas and Arabic. */

@@ -9,7 +9,10 @@ export const downloadTemplate = async () =>
   saveFile(await fetchBytes("/question-imports/template"), "templat-soal.xlsx");
 
 export const downloadQuestions = async (exam, format) =>
-  saveFile(await fetchBytes(`/exams/${exam.id}/questions/export`, { format }), `${exam.title}.${format}`);
+  saveFile(
+    await fetchBytes(`/exams/${exam.id}/questions/export`, { format }),
+    `${exam.title}.${format}`,
+  );
 
 /** They hold keys, so they stay off the device. */
 export const earlierQuestionPages = (filters) =>

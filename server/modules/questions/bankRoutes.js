@@ -30,7 +30,11 @@ function ownQuestions(db, caller, { subjectId, exceptExamId, search }) {
     .$if(Boolean(exceptExamId), (query) => query.where("exams.id", "!=", exceptExamId));
   const withWord = (query, word) =>
     query.where((eb) =>
-      eb.or(["questions.text", "questions.passage", "exams.title"].map((column) => contains(column, word))),
+      eb.or(
+        ["questions.text", "questions.passage", "exams.title"].map((column) =>
+          contains(column, word),
+        ),
+      ),
     );
   const words = search?.split(/\s+/).filter(Boolean) ?? [];
   return db.selectFrom(words.reduce(withWord, matching).as("earlier")).selectAll();
@@ -48,7 +52,12 @@ async function withDifficulty(db, questions) {
     .execute();
   const tallies = await finished
     .innerJoin("answers", "answers.attemptId", "attempts.id")
-    .where(isAmong("questionId", questions.map((question) => question.id)))
+    .where(
+      isAmong(
+        "questionId",
+        questions.map((question) => question.id),
+      ),
+    )
     .select((eb) => [
       "questionId",
       "choiceIndex",
@@ -61,10 +70,16 @@ async function withDifficulty(db, questions) {
   const [byExam, byQuestion] = [groupedBy(sittings, "examId"), groupedBy(tallies, "questionId")];
   return questions.map((question) => {
     const isEssay = question.kind === "essay";
-    const tally = byQuestion.get(question.id)?.find(({ choiceIndex }) => choiceIndex === question.correctIndex);
+    const tally = byQuestion
+      .get(question.id)
+      ?.find(({ choiceIndex }) => choiceIndex === question.correctIndex);
     const sitters = (isEssay ? tally?.marked : byExam.get(question.examId)?.[0].count) ?? 0;
     const earned = (isEssay ? tally?.awarded / question.points : tally?.count) || 0;
-    return { ...question, sitters, facility: sitters && !question.voided ? earned / sitters : null };
+    return {
+      ...question,
+      sitters,
+      facility: sitters && !question.voided ? earned / sitters : null,
+    };
   });
 }
 

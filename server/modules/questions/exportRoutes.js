@@ -12,8 +12,10 @@ import { TEMPLATE_QUESTIONS } from "./writing/template.js";
 
 const TEMPLATE_BLANK_ROWS = 47;
 
-const writer = (file, name) => async (...inputs) =>
-  Buffer.from(await inWorker(new URL(`writing/${file}`, import.meta.url), name, ...inputs));
+const writer =
+  (file, name) =>
+  async (...inputs) =>
+    Buffer.from(await inWorker(new URL(`writing/${file}`, import.meta.url), name, ...inputs));
 
 const FORMATS = {
   xlsx: { contentType: XLSX_TYPE, write: writer("workbook.js", "workbookOf") },
@@ -48,7 +50,11 @@ export function exportRoutes(route, platform) {
       const { caller, params, query, language } = request;
       const exam = await examForStaff(db, caller, params.id, AUTHORS);
       const { contentType, write } = FORMATS[query.format];
-      const bytes = await write(await readQuestions(db, exam.id), await picturesOf(platform, exam.id), language);
+      const bytes = await write(
+        await readQuestions(db, exam.id),
+        await picturesOf(platform, exam.id),
+        language,
+      );
       const details = { title: exam.title, format: query.format };
       await audit(db, request, { action: "questions.exported", examId: exam.id, details });
       return sendDownload(reply, { fileName: `${exam.title}.${query.format}`, contentType, bytes });
@@ -62,7 +68,12 @@ export function exportRoutes(route, platform) {
       sendDownload(reply, {
         fileName: "templat-soal.xlsx",
         contentType: XLSX_TYPE,
-        bytes: await FORMATS.xlsx.write(TEMPLATE_QUESTIONS, new Map(), language, TEMPLATE_BLANK_ROWS),
+        bytes: await FORMATS.xlsx.write(
+          TEMPLATE_QUESTIONS,
+          new Map(),
+          language,
+          TEMPLATE_BLANK_ROWS,
+        ),
       }),
   );
 }

@@ -16,11 +16,20 @@ const preview = z.object({
       isReady: z.boolean(),
       problems: z.array(z.string()),
       question: authoredQuestion
-        .omit({ id: true, examId: true, order: true, voided: true, imageUrl: true, optionImageUrls: true })
+        .omit({
+          id: true,
+          examId: true,
+          order: true,
+          voided: true,
+          imageUrl: true,
+          optionImageUrls: true,
+        })
         .extend({ picture: pictureIndex, optionPictures: z.array(pictureIndex) }),
     }),
   ),
-  pictures: z.array(z.string()).describe("JPEGs in base64, to upload for the questions that are taken"),
+  pictures: z
+    .array(z.string())
+    .describe("JPEGs in base64, to upload for the questions that are taken"),
   problems: z.array(z.object({ number: z.number(), message: z.string() })),
   skipped: z.array(z.string()),
   skippedPictures: z.number(),
@@ -30,7 +39,8 @@ export function importRoutes(route) {
   route(
     "POST /question-imports",
     {
-      summary: "Read questions from a multipart `file`, or from pasted `text` in JSON. Stores nothing",
+      summary:
+        "Read questions from a multipart `file`, or from pasted `text` in JSON. Stores nothing",
       allow: TEACHING_ROLES,
       bodyLimit: IMPORT_MAX_BYTES,
       reply: preview,
@@ -40,7 +50,10 @@ export function importRoutes(route) {
         ? (await readImportUpload(request)).bytes
         : Buffer.from(checked(pastedText, request.body ?? {}).text);
       const reading = await readQuestionsIn(bytes, request.language);
-      return { ...reading, pictures: reading.pictures.map((picture) => picture.toString("base64")) };
+      return {
+        ...reading,
+        pictures: reading.pictures.map((picture) => picture.toString("base64")),
+      };
     },
   );
 }

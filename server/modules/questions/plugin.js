@@ -15,7 +15,9 @@ export function mount(route, platform) {
     {
       summary: "Typeset TeX formulas as outlines. Stores nothing",
       allow: [...TEACHING_ROLES, "student"],
-      body: z.object({ formulas: z.array(z.string().max(MAX_FORMULA_LENGTH * 2)).max(FORMULAS_A_REQUEST) }),
+      body: z.object({
+        formulas: z.array(z.string().max(MAX_FORMULA_LENGTH * 2)).max(FORMULAS_A_REQUEST),
+      }),
       reply: formulaSheet,
     },
     ({ body }) => sheetOf(body.formulas),

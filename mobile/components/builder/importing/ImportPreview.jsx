@@ -36,8 +36,19 @@ export function ImportPreview({ importing, room, onClose }) {
   return (
     <Dialog wide title={t("questions.checkImport")} footer={footer} onClose={onClose}>
       <Row between>
-        <Detail>{t("questions.found", { count: items.length, source: preview.name ?? t("questions.pastedText") })}</Detail>
-        <Button small look="outlined" label={t("questions.startOver")} disabled={adding.isPending} onPress={startOver} />
+        <Detail>
+          {t("questions.found", {
+            count: items.length,
+            source: preview.name ?? t("questions.pastedText"),
+          })}
+        </Detail>
+        <Button
+          small
+          look="outlined"
+          label={t("questions.startOver")}
+          disabled={adding.isPending}
+          onPress={startOver}
+        />
       </Row>
       {troubled.length ? (
         <Chips
@@ -58,7 +69,12 @@ export function ImportPreview({ importing, room, onClose }) {
         <ImportedQuestion key={item.id} item={item} onChange={change} />
       ))}
       {listed.length > shownCount ? (
-        <Button small look="outlined" label={t("common.loadMore")} onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
+        <Button
+          small
+          look="outlined"
+          label={t("common.loadMore")}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
       ) : null}
     </Dialog>
   );

@@ -27,7 +27,9 @@ export const ImportedQuestion = memo(function ImportedQuestion({ item, onChange 
 
   const notices = isChecked && step === "shown" ? [] : problems;
   return (
-    <Panel title={`${t("questions.number", { number })} · ${t(`questions.kinds.${question.kind}`)}`}>
+    <Panel
+      title={`${t("questions.number", { number })} · ${t(`questions.kinds.${question.kind}`)}`}
+    >
       {notices.map((message) => (
         <Notice key={message} tone={isReady ? "warn" : "bad"} message={message} />
       ))}
@@ -53,7 +55,11 @@ export const ImportedQuestion = memo(function ImportedQuestion({ item, onChange 
         </>
       )}
       <Row between wrap>
-        <Check label={t("questions.take", { number })} value={isTaken} onChange={(takes) => onChange(id, { isTaken: takes })} />
+        <Check
+          label={t("questions.take", { number })}
+          value={isTaken}
+          onChange={(takes) => onChange(id, { isTaken: takes })}
+        />
         {step === "shown" ? (
           <Button
             small

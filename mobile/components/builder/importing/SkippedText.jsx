@@ -19,7 +19,9 @@ export function SkippedText({ lines, pictures }) {
   return (
     <Column gap="xs">
       {pictures ? <Notice message={t("questions.skippedPictures", { count: pictures })} /> : null}
-      {lines.length ? <Notice message={t("questions.skipped", { count: lines.length })} action={toggle} /> : null}
+      {lines.length ? (
+        <Notice message={t("questions.skipped", { count: lines.length })} action={toggle} />
+      ) : null}
       {isOpen ? <Detail selectable>{lines.join("\n")}</Detail> : null}
     </Column>
   );

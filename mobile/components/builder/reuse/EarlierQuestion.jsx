@@ -30,7 +30,11 @@ export function EarlierQuestion({ question, isChosen, onChoose }) {
           <Difficulty {...question} />
           {question.voided ? <Badge tone="bad" label={t("questions.voided")} /> : null}
         </Row>
-        {isOpen ? <KeyedQuestion question={question} /> : <QuestionStem question={{ ...question, passage: null }} />}
+        {isOpen ? (
+          <KeyedQuestion question={question} />
+        ) : (
+          <QuestionStem question={{ ...question, passage: null }} />
+        )}
         <Row between wrap>
           <Check
             label={t("questions.take", { number: order + 1 })}

@@ -27,7 +27,8 @@ export function ReuseDialog({ examId, subjectId: examSubjectId, room, onAdd, onC
 
   function list({ pages }) {
     const questions = pages.flatMap(({ items }) => items);
-    if (!questions.length) return <Empty message={t(search || subjectId ? "common.noMatch" : "questions.noEarlier")} />;
+    if (!questions.length)
+      return <Empty message={t(search || subjectId ? "common.noMatch" : "questions.noEarlier")} />;
     return questions.map((question) => (
       <EarlierQuestion
         key={question.id}
@@ -57,7 +58,13 @@ export function ReuseDialog({ examId, subjectId: examSubjectId, room, onAdd, onC
         />
         <Loaded query={query}>{list}</Loaded>
         {query.hasNextPage ? (
-          <Button small look="outlined" label={t("common.loadMore")} busy={query.isFetching} onPress={() => query.fetchNextPage()} />
+          <Button
+            small
+            look="outlined"
+            label={t("common.loadMore")}
+            busy={query.isFetching}
+            onPress={() => query.fetchNextPage()}
+          />
         ) : null}
       </Column>
     </Dialog>

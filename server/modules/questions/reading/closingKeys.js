@@ -1,3 +1,5 @@
+import { unmarked } from "./marks.js";
+
 const ENTRY = /(?<![\w,])(\d{1,3}) ?[.):=-]?\s*([a-h])(?![a-z\d])/gi;
 const ONLY_ENTRIES = /^(?:\d{1,3} ?[.):=-]?\s*[a-h](?![a-z\d])[\s.,;|]*)+$/i;
 
@@ -45,7 +47,7 @@ export function applyClosingKeys(lines, reading) {
     waiting.set(draft.number, [...(waiting.get(draft.number) ?? []), draft]);
   for (const [number, key] of entriesIn(lines, reading.skipped)) {
     const draft = waiting.get(number)?.shift();
-    if (!draft) reading.problems.push({ code: "strayKey", number });
-    else Object.assign(draft, { isListed: true, keys: [...draft.keys, key] });
+    if (draft) Object.assign(draft, { isListed: true, keys: [...draft.keys, key] });
+    else reading.problems.push({ code: "strayKey", number, key: unmarked(key).text.slice(0, 300) });
   }
 }

@@ -55,7 +55,7 @@ export function headingIn(cells, nextCells = []) {
     !nextCells[textAt] && lower.filter(({ role }) => role === "option").length > 1;
   const width = Math.max(upper.length, spansTwoRows ? lower.length : 0);
   const columns = Array.from({ length: width }, (_, at) =>
-    spansTwoRows && lower[at]?.role ? lower[at] : upper[at] ?? {},
+    spansTwoRows && lower[at]?.role ? lower[at] : (upper[at] ?? {}),
   );
   // "Soal | B" in a table of labels and values is not a heading.
   const named = columns.filter(({ role }) => role);
@@ -71,6 +71,9 @@ export function columnsByPosition(rows) {
   const textAt = /^\d*\.?$/.test(rows[0]?.[0]) ? 1 : 0;
   const fitting = rows.filter((cells) => keyAt(cells) === last && cells[textAt]);
   if (last < textAt + 3 || last > textAt + 6 || fitting.length * 2 < rows.length) return undefined;
-  const options = Array.from({ length: last - textAt - 1 }, (_, index) => ({ role: "option", index }));
+  const options = Array.from({ length: last - textAt - 1 }, (_, index) => ({
+    role: "option",
+    index,
+  }));
   return [...(textAt ? [{ role: "number" }] : []), { role: "text" }, ...options, { role: "key" }];
 }

@@ -48,7 +48,9 @@ function choiceOf(draft, all, problems) {
     options: texts,
     optionPictures: options.map(({ pictures }) => pictures),
     correctIndex: index,
-    pinnedOptions: [...new Set([...draft.pinnedOptions, ...pins])].filter((at) => at < texts.length),
+    pinnedOptions: [...new Set([...draft.pinnedOptions, ...pins])].filter(
+      (at) => at < texts.length,
+    ),
   };
 }
 
@@ -64,7 +66,9 @@ function finished(draft) {
   }
   const [passage, stem] = [draft.passage, draft.text].map((text) => take(text, questionLength));
   const lastOption = draft.options.findLastIndex((option) => option?.trim());
-  const options = Array.from(draft.options.slice(0, lastOption + 1), (text) => take(text, optionLength));
+  const options = Array.from(draft.options.slice(0, lastOption + 1), (text) =>
+    take(text, optionLength),
+  );
   const keys = draft.keys.map((key) => unmarked(key).text).filter((key) => /[^\s._…-]/.test(key));
   if (!stem.isFilled && !options.length && !passage.isFilled && !problems.length) return [];
 

@@ -23,12 +23,14 @@ const LONGEST_BLOCK = 200_000;
 
 export function isGift(text) {
   const count = (pattern) => text.match(pattern)?.length ?? 0;
+  if (/^::.*::/m.test(text) && text.includes("{")) return true;
   const listMarks = count(/^[ \t]*a[.)]/gim);
   const marks = count(ANSWERS) + count(ESSAY);
   return marks > listMarks && (count(ANSWERS) > 0 || marks >= count(/^[ \t]*\d+[.)]/gm));
 }
 
-const escaped = (text, signs) => text.replace(/\\.|[^\\]/gs, (unit) => (signs.includes(unit) ? `\\${unit}` : unit));
+const escaped = (text, signs) =>
+  text.replace(/\\.|[^\\]/gs, (unit) => (signs.includes(unit) ? `\\${unit}` : unit));
 
 /** A formula that was typed as plain TeX, and not escaped for GIFT, is escaped here. */
 const withFormulasEscaped = (text) =>
@@ -82,7 +84,10 @@ function parsed(source) {
   const mended = /^\{\s*#(?!###)/.test(answers) ? answers : escaped(answers, ":");
   const truth = mended.replace(/^\{\s*(t|f|true|false)\s*(?=[}#])/i, (word) => word.toUpperCase());
   try {
-    return { ...gift.parse(stem(before) + truth + stem(after))[0], hasMore: before.search(ANSWERS) >= 0 };
+    return {
+      ...gift.parse(stem(before) + truth + stem(after))[0],
+      hasMore: before.search(ANSWERS) >= 0,
+    };
   } catch {
     return undefined;
   }
@@ -123,7 +128,8 @@ export function readGift(text, reading, shelf) {
     }
     const draft = reading.start({ number: reading.drafts.length + 1, text: source });
     const question = parsed(source);
-    if (question) Object.assign(draft, wordsOf(question.stem), answersOf(question), extrasIn(comment));
+    if (question)
+      Object.assign(draft, wordsOf(question.stem), answersOf(question), extrasIn(comment));
     else draft.problems.push({ code: isOpen === undefined ? "takenAsEssay" : "unreadableGift" });
   }
 }

@@ -9,7 +9,8 @@ const NO_TICK = /^(-|0|n|no|tidak|salah|false|)$/i;
 const LETTER = /^\(?([a-h])[.)]?$/i;
 
 /** A picture column holds the picture itself, or only the name of a file that did not come. */
-const pictureIn = (cell) => (unmarked(cell).text ? cell.replace(unmarked(cell).text, problemMark("picture")) : cell);
+const pictureIn = (cell) =>
+  unmarked(cell).text ? cell.replace(unmarked(cell).text, problemMark("picture")) : cell;
 
 function fieldsOf(cells, columns) {
   const fields = { lettered: [], options: [], unnamed: [] };
@@ -39,18 +40,25 @@ function takeTypedOptions(draft, cell) {
     if (isKey) draft.ticks = [...(draft.ticks ?? []), letterAt(index)];
   }
   draft.keys.push(...typed.flatMap(({ rest }) => rest ?? []));
-  return lines.slice(0, first).map(({ text }) => text).join("\n");
+  return lines
+    .slice(0, first)
+    .map(({ text }) => text)
+    .join("\n");
 }
 
 /** An option on a row of its own: its letter perhaps, its text, and a tick if it is the key. */
 function takeOptionRow(draft, { options: cells, key = "" }) {
   const letter = cells.length > 1 ? LETTER.exec(cells[0])?.[1] : undefined;
-  const content = cells.slice(letter ? 1 : 0).filter(Boolean).join("\n");
+  const content = cells
+    .slice(letter ? 1 : 0)
+    .filter(Boolean)
+    .join("\n");
   if (!takeTypedOptions(draft, content) && content) return key && draft.keys.push(key);
   const typed = letter ? undefined : linesOf(content)[0]?.options;
   const own = typed?.length === 1 && typed[0].index === draft.options.length ? typed[0] : undefined;
   const index = letter ? letterIndex(letter) : draft.options.length;
-  if (content || letter) setOption(draft, index, own && !content.includes("\n") ? own.text : content);
+  if (content || letter)
+    setOption(draft, index, own && !content.includes("\n") ? own.text : content);
   if (content && TICK.test(key)) draft.ticks = [...(draft.ticks ?? []), letterAt(index)];
   else if (!NO_TICK.test(key)) draft.keys.push(key);
 }

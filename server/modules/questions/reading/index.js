@@ -15,11 +15,17 @@ async function withPictures({ number, question, problems }, maker) {
   const lost = made.flatMap(({ index, isLost }, at) => {
     if (!isLost) return [];
     const isEmpty = index === null && ![words.text, ...words.options][at];
-    const emptiness = at ? { code: "emptyOption", letter: OPTION_LETTERS[at - 1] } : { code: "noText" };
+    const emptiness = at
+      ? { code: "emptyOption", letter: OPTION_LETTERS[at - 1] }
+      : { code: "noText" };
     return [{ code: "picture" }, ...(isEmpty ? [emptiness] : [])];
   });
   const [picture, ...rest] = made.map(({ index }) => index);
-  return { number, question: { ...words, picture, optionPictures: rest }, problems: [...problems, ...lost] };
+  return {
+    number,
+    question: { ...words, picture, optionPictures: rest },
+    problems: [...problems, ...lost],
+  };
 }
 
 async function withFormulasChecked(items) {
@@ -38,12 +44,18 @@ async function withFormulasChecked(items) {
  * unless the teacher must decide something. A question's pictures are indexes into `pictures`.
  */
 export async function readQuestionsIn(bytes, language) {
-  const { items, pictures, problems, ...skipped } = await inWorker(READER, "readQuestionFile", bytes);
+  const { items, pictures, problems, ...skipped } = await inWorker(
+    READER,
+    "readQuestionFile",
+    bytes,
+  );
   const maker = pictureMaker(pictures);
   const pictured = [];
   for (const item of items) pictured.push(await withPictures(item, maker));
   const messagesOf = (found) => [
-    ...new Set(found.map((values) => say(FAULTS[values.code] ?? WARNINGS[values.code], language, values))),
+    ...new Set(
+      found.map((values) => say(FAULTS[values.code] ?? WARNINGS[values.code], language, values)),
+    ),
   ];
   return {
     ...skipped,
@@ -53,6 +65,9 @@ export async function readQuestionsIn(bytes, language) {
       problems: messagesOf(item.problems),
     })),
     pictures: maker.made,
-    problems: problems.map((problem) => ({ number: problem.number, message: messagesOf([problem])[0] })),
+    problems: problems.map((problem) => ({
+      number: problem.number,
+      message: messagesOf([problem])[0],
+    })),
   };
 }

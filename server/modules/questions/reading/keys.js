@@ -1,7 +1,8 @@
 import { otherKind } from "./problems.js";
 import { letterAt, letterIndex } from "./reading.js";
 
-const LETTER = /^(?:(?:opsi|pilihan|pil|option|jawaban)[ _]?)?\(?([a-h])(?:[.)]?$|[.)]\s|\s+\(|\n)/i;
+const LETTER =
+  /^(?:(?:opsi|pilihan|pil|option|jawaban)[ _]?)?\(?([a-h])(?:[.)]?$|[.)]\s|\s+\(|\n)/i;
 const POSITION = /^(?:(opsi|pilihan|option) ?)?([1-8])$/i;
 const SEVERAL = /^[a-h1-5](?:(?: ?[,;&/+] ?| dan | and | )[a-h1-5])+$/i;
 
@@ -32,8 +33,12 @@ export function keyOf({ keys, ticks = [], countsOptions }, options) {
     return isOutside ? { problem: { code: "keyOutside", key: key.slice(0, 60) } } : meaning;
   });
   const indexes = [...new Set(meanings.map(({ index }) => index))];
-  const differing = () => ({ problem: { code: "keysDiffer", keys: indexes.map(letterAt).join(", ") } });
-  return meanings.find(({ problem }) => problem) ?? (indexes.length > 1 ? differing() : meanings[0]);
+  const differing = () => ({
+    problem: { code: "keysDiffer", keys: indexes.map(letterAt).join(", ") },
+  });
+  return (
+    meanings.find(({ problem }) => problem) ?? (indexes.length > 1 ? differing() : meanings[0])
+  );
 }
 
 export const isLetterKey = (key) => /^[a-e][.)]?$/i.test(key);

@@ -1,5 +1,6 @@
 // What one line of a typed exam is, judged by the line alone.
 import { partsOf } from "../../../../rules/richText.js";
+import { unmarked } from "./marks.js";
 import { letterIndex } from "./reading.js";
 
 const NUMBER =
@@ -102,6 +103,9 @@ export function linesOf(text) {
 }
 
 /** A title or a line such as "Kelas: 8", as opposed to a sentence that a student must read. */
-export const looksLikeHeading = (text) =>
-  !text.includes("\uE000picture") &&
-  (/^[\w/ ,.]{2,30}\s*:/.test(text) ? text.length < 150 : text.length < 80 && !/[.?…]$/.test(text));
+export function looksLikeHeading(marked) {
+  const { text, pictures } = unmarked(marked);
+  if (!text) return !pictures.length;
+  if (/^[\w/ ,.]{2,30}\s*:/.test(text)) return text.length < 150;
+  return text.length < 80 && !/[.?…]$/.test(text);
+}

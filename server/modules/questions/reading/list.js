@@ -42,7 +42,10 @@ function fillAnswers(draft, lines, reading) {
 /** Text before a question is a passage from its cue on, or if it reads as prose. The rest is skipped. */
 function passageIn(lines, reading) {
   const cueAt = lines.findIndex(({ type }) => type === "cue");
-  const afterHeadings = lines.findLastIndex(({ isHeading }) => isHeading) + 1;
+  // Above the first question stands a letterhead, with a logo and an address that could pass for prose.
+  const endsTitle = ({ text, isHeading }) =>
+    isHeading || (!reading.drafts.length && looksLikeHeading(text));
+  const afterHeadings = lines.findLastIndex(endsTitle) + 1;
   const proseAt = lines.findIndex(
     ({ text }, index) => index >= afterHeadings && !looksLikeHeading(text),
   );
@@ -61,7 +64,9 @@ function passageIn(lines, reading) {
 /** Where a list of keys starts: at its heading, or where nothing else is left but keys from 1 on. */
 function keysStartOf(lines) {
   const firstQuestion = lines.findIndex(({ type }) => ["number", "options"].includes(type));
-  const headed = lines.findIndex((line, index) => index > firstQuestion && isKeyHeading(line, lines[index + 1]));
+  const headed = lines.findIndex(
+    (line, index) => index > firstQuestion && isKeyHeading(line, lines[index + 1]),
+  );
   if (headed >= 0) return headed;
   const bare = lines.findLastIndex((line) => !isKeyLine(line)) + 1;
   return bare > 0 && /^1\D/.test(lines[bare]?.text) ? bare : lines.length;
@@ -71,7 +76,9 @@ function keysStartOf(lines) {
 function isKeyHeading(line, next) {
   if (line.type === "key") return isKeyLine({ text: line.rest }) && /^1\D.*\d/.test(line.rest);
   if (line.type !== "keyHeading" || !next) return false;
-  return /kunci|key/i.test(line.text) ? !/^[a-h]$/i.test(next.text) && (next.number ?? 1) === 1 : next.number === 1;
+  return /kunci|key/i.test(line.text)
+    ? !/^[a-h]$/i.test(next.text) && (next.number ?? 1) === 1
+    : next.number === 1;
 }
 
 function readQuestions(lines, reading) {

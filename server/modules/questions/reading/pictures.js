@@ -41,7 +41,9 @@ export function pictureMaker(pictures) {
   let pixels = 0;
 
   async function prepared(sharp, { bytes, crop }) {
-    const { width = 0, height = 0 } = await sharp(bytes).metadata().catch(() => ({}));
+    const { width = 0, height = 0 } = await sharp(bytes)
+      .metadata()
+      .catch(() => ({}));
     pixels += width * height;
     if (pixels > MAX_TOTAL_PIXELS) throw refuseFile.fileTooComplex();
     try {

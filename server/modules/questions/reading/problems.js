@@ -37,7 +37,10 @@ export const FAULTS = {
   ],
   noText: ["Pertanyaannya kosong", "The question has no text"],
   noKey: ["Kunci jawaban tidak ditemukan", "No key was found"],
-  keyOutside: ['Kunci "{{key}}" tidak ada di antara pilihan', 'The key "{{key}}" is not among the options'],
+  keyOutside: [
+    'Kunci "{{key}}" tidak ada di antara pilihan',
+    'The key "{{key}}" is not among the options',
+  ],
   keyAmbiguous: [
     'Kunci "{{key}}" bisa berarti urutan pilihan atau isi pilihan. Pakai huruf',
     'The key "{{key}}" could be an option\'s position or its text. Use a letter',
@@ -87,7 +90,10 @@ export const WARNINGS = {
     "Ada huruf yang rusak saat berkas disimpan. Simpan sebagai UTF-8, .docx atau .xlsx",
     "Some letters were lost when the file was saved. Save it as UTF-8, .docx or .xlsx",
   ],
-  formula: ["Rumus {{tex}} tidak dapat digambar ({{why}})", "The formula {{tex}} cannot be drawn ({{why}})"],
+  formula: [
+    "Rumus {{tex}} tidak dapat digambar ({{why}})",
+    "The formula {{tex}} cannot be drawn ({{why}})",
+  ],
   points: [
     `Poin "{{points}}" bukan bilangan bulat 1 sampai ${EXAM_LIMITS.points}, jadi diisi 1`,
     `The points "{{points}}" are not a whole number from 1 to ${EXAM_LIMITS.points}, so 1 is used`,
@@ -118,8 +124,8 @@ export const WARNINGS = {
   ],
   excelError: ["Sebuah sel berisi galat Excel", "A cell holds an Excel error"],
   strayKey: [
-    "Daftar kunci menyebut nomor {{number}}, yang tidak ada soalnya",
-    "The list of keys has a number {{number}}, but there is no such question",
+    "Daftar kunci menyebut nomor {{number}} ({{key}}), yang tidak ada soalnya",
+    "The list of keys has a number {{number}} ({{key}}), but there is no such question",
   ],
 };
 

@@ -16,7 +16,9 @@ function isLayout(rows) {
     rows.every((row) => filled(row).length < 2) ||
     count(STARTS_OPTION) > 1 ||
     count(/^\d{1,3}[.)] ?[a-h]$/i) > 1 ||
-    (letters > 1 && (count(LABEL) > 0 || count(NUMBER) > 0 || letters * 2 === cells.length) && !isHeadedByLetters(rows)) ||
+    (letters > 1 &&
+      (count(LABEL) > 0 || count(NUMBER) > 0 || letters * 2 === cells.length) &&
+      !isHeadedByLetters(rows)) ||
     rows.every(([first]) => NUMBER.test(first) && /[.)]$/.test(first))
   );
 }

@@ -9,5 +9,8 @@ export const rows = {
     may: ["teacher"],
     prepare: async (school) => ({ params: await publishExam(school) }),
   },
-  "POST /formulas": { may: [...TEACHERS, ...STUDENTS], prepare: () => ({ body: { formulas: [] } }) },
+  "POST /formulas": {
+    may: [...TEACHERS, ...STUDENTS],
+    prepare: () => ({ body: { formulas: [] } }),
+  },
 };

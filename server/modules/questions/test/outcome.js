@@ -6,7 +6,9 @@ export const read = (content) => readQuestionFile(Buffer.from(content));
 export const outcomeOf = async (content) =>
   (await read(content)).items.map(({ number, question, problems }) => {
     const { passage, text, options, correctIndex, modelAnswer } = question;
-    const starred = options.map((option, index) => (index === correctIndex ? `*${option}` : option));
+    const starred = options.map((option, index) =>
+      index === correctIndex ? `*${option}` : option,
+    );
     return [
       `${number}.`,
       passage && `<${passage}>`,

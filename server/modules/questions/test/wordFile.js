@@ -1,7 +1,9 @@
 // Builds small Word files from the markup that Word itself writes.
 import { zipSync } from "fflate";
 
-const NAMESPACES = ["w", "m", "a", "r", "pic", "wps", "mc"].map((prefix) => `xmlns:${prefix}="urn:${prefix}"`).join(" ");
+const NAMESPACES = ["w", "m", "a", "r", "pic", "wps", "mc"]
+  .map((prefix) => `xmlns:${prefix}="urn:${prefix}"`)
+  .join(" ");
 
 const level = (depth, format, text) =>
   `<w:lvl w:ilvl="${depth}"><w:start w:val="1"/><w:numFmt w:val="${format}"/><w:lvlText w:val="${text}"/></w:lvl>`;
@@ -43,19 +45,28 @@ export const mathRun = (text) => `<m:r><m:t>${text}</m:t></m:r>`;
 /** `math("f", { num: "1", den: "2" })` is a half. */
 export const math = (name, parts) =>
   `<m:${name}>${Object.entries(parts)
-    .map(([part, content]) => `<m:${part}>${content.startsWith("<") ? content : mathRun(content)}</m:${part}>`)
+    .map(
+      ([part, content]) =>
+        `<m:${part}>${content.startsWith("<") ? content : mathRun(content)}</m:${part}>`,
+    )
     .join("")}</m:${name}>`;
 
 export const equation = (...content) => `<m:oMath>${content.join("")}</m:oMath>`;
 
 export function wordFile(blocks, pictures = []) {
-  const links = pictures.map((_, index) => `<Relationship Id="p${index}" Target="media/${index}"/>`);
+  const links = pictures.map(
+    (_, index) => `<Relationship Id="p${index}" Target="media/${index}"/>`,
+  );
   return Buffer.from(
     zipSync({
-      "word/document.xml": Buffer.from(`<w:document ${NAMESPACES}><w:body>${blocks.join("")}</w:body></w:document>`),
+      "word/document.xml": Buffer.from(
+        `<w:document ${NAMESPACES}><w:body>${blocks.join("")}</w:body></w:document>`,
+      ),
       "word/numbering.xml": Buffer.from(NUMBERING),
       "word/styles.xml": Buffer.from(STYLES),
-      "word/_rels/document.xml.rels": Buffer.from(`<Relationships>${links.join("")}</Relationships>`),
+      "word/_rels/document.xml.rels": Buffer.from(
+        `<Relationships>${links.join("")}</Relationships>`,
+      ),
       ...Object.fromEntries(pictures.map((bytes, index) => [`word/media/${index}`, bytes])),
     }),
   );
@@ -66,9 +77,17 @@ export function sumsInWord(count, pictures) {
   const numbers = Array.from({ length: count }, (_, index) => index + 1);
   const half = (number) => equation(math("f", { num: String(number * 2), den: "2" }));
   const questions = numbers.flatMap((number) => [
-    question("Hasil dari ", number % 5 ? String(number) : half(number), " + 10 adalah …", number <= pictures.length ? picture(number - 1) : ""),
+    question(
+      "Hasil dari ",
+      number % 5 ? String(number) : half(number),
+      " + 10 adalah …",
+      number <= pictures.length ? picture(number - 1) : "",
+    ),
     ...[0, 1, 2, 3].map((index) => option(String(number + 10 + index - (number % 4)))),
   ]);
   const keys = numbers.map((number) => paragraph(`${number}. ${"ABCD"[number % 4]}`));
-  return wordFile([paragraph("PENILAIAN AKHIR SEMESTER"), ...questions, paragraph("Kunci Jawaban"), ...keys], pictures);
+  return wordFile(
+    [paragraph("PENILAIAN AKHIR SEMESTER"), ...questions, paragraph("Kunci Jawaban"), ...keys],
+    pictures,
+  );
 }

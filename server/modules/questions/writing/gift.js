@@ -7,7 +7,10 @@ const escaped = (text) => text.replace(/[\\:#={}~]/g, "\\$&");
 
 const asHtml = (text) =>
   text
-    .replace(/[&<>\t]|(?<=\s) /g, (sign) => ({ "&": "&amp;", "<": "&lt;", ">": "&gt;" })[sign] ?? `&#${sign.charCodeAt(0)};`)
+    .replace(
+      /[&<>\t]|(?<=\s) /g,
+      (sign) => ({ "&": "&amp;", "<": "&lt;", ">": "&gt;" })[sign] ?? `&#${sign.charCodeAt(0)};`,
+    )
     .replaceAll("\n", "<br>");
 
 function questionAsGift(question, index, pictures) {
@@ -17,13 +20,19 @@ function questionAsGift(question, index, pictures) {
     Boolean(passage || imageUrl || optionImageUrls.length) ||
     [text, ...options].some((words) => NEEDS_HTML.test(words));
   const image = (url) =>
-    url ? `<img src="data:image/jpeg;base64,${Buffer.from(pictures.get(url).bytes).toString("base64")}">` : "";
+    url
+      ? `<img src="data:image/jpeg;base64,${Buffer.from(pictures.get(url).bytes).toString("base64")}">`
+      : "";
   const written = (words, url, before = "") =>
     isHtml ? `[html]${escaped(before + asHtml(words) + image(url))}` : escaped(words);
   const answers = options.map(
     (option, at) => `\n  ${at === correctIndex ? "=" : "~"}${written(option, optionImageUrls[at])}`,
   );
-  const stem = written(text, imageUrl, passage ? `<blockquote>${asHtml(passage)}</blockquote>` : "");
+  const stem = written(
+    text,
+    imageUrl,
+    passage ? `<blockquote>${asHtml(passage)}</blockquote>` : "",
+  );
   return [
     EXTRAS_PREFIX + JSON.stringify({ points, pinnedOptions, modelAnswer }),
     `::${index + 1}::${stem} {${kind === "essay" ? "" : `${answers.join("")}\n`}}\n`,
@@ -32,4 +41,6 @@ function questionAsGift(question, index, pictures) {
 
 /** Moodle's GIFT format, with pictures embedded. */
 export const giftOf = (questions, pictures) =>
-  Buffer.from(questions.map((question, index) => questionAsGift(question, index, pictures)).join("\n"));
+  Buffer.from(
+    questions.map((question, index) => questionAsGift(question, index, pictures)).join("\n"),
+  );

@@ -8,7 +8,12 @@ const KINDS = { choice: ["Pilihan ganda", "Multiple choice"], essay: ["Uraian", 
 
 const COLUMNS = [
   { title: ["No", "No"], width: 5, of: (_, index) => index + 1 },
-  { title: ["Soal", "Question"], width: 50, of: ({ text }) => text, pictureOf: ({ imageUrl }) => imageUrl },
+  {
+    title: ["Soal", "Question"],
+    width: 50,
+    of: ({ text }) => text,
+    pictureOf: ({ imageUrl }) => imageUrl,
+  },
   ...[...OPTION_LETTERS].map((letter, index) => ({
     title: [letter, letter],
     width: 20,
@@ -17,7 +22,11 @@ const COLUMNS = [
   })),
   { title: ["Kunci", "Key"], width: 7, of: ({ correctIndex }) => OPTION_LETTERS[correctIndex] },
   { title: ["Poin", "Points"], width: 7, of: ({ points }) => points },
-  { title: ["Jenis", "Type"], width: 16, of: ({ kind }, _, language) => say(KINDS[kind], language) },
+  {
+    title: ["Jenis", "Type"],
+    width: 16,
+    of: ({ kind }, _, language) => say(KINDS[kind], language),
+  },
   { title: ["Bacaan", "Passage"], width: 50, of: ({ passage }) => passage },
   { title: ["Contoh jawaban", "Model answer"], width: 40, of: ({ modelAnswer }) => modelAnswer },
   {
@@ -27,9 +36,14 @@ const COLUMNS = [
   },
 ];
 
+// XLSX reads _x0041_ as the code of a character.
+const asStored = (text) => text.replace(/_(?=x[\da-f]{4}_)/gi, "_x005F_");
+
 // Every empty cell is text too, or Excel would turn a 1/2 typed there into a date.
 const cellOf = (value, height) => ({
-  ...(typeof value === "number" ? { value, type: Number } : { value: value ?? "", type: String, format: "@" }),
+  ...(typeof value === "number"
+    ? { value, type: Number }
+    : { value: asStored(value ?? ""), type: String, format: "@" }),
   wrap: true,
   alignVertical: "top",
   height,
@@ -57,7 +71,9 @@ function imagesOf(question, index, pictures) {
 export function workbookOf(questions, pictures, language, blankRows = 0) {
   const images = questions.map((question, index) => imagesOf(question, index, pictures));
   const rows = questions.map((question, index) =>
-    COLUMNS.map(({ of }) => cellOf(of(question, index, language), images[index].length ? PICTURE_HEIGHT + 10 : undefined)),
+    COLUMNS.map(({ of }) =>
+      cellOf(of(question, index, language), images[index].length ? PICTURE_HEIGHT + 10 : undefined),
+    ),
   );
   const blanks = Array.from({ length: blankRows }, (_, index) =>
     COLUMNS.map((_column, at) => cellOf(at ? "" : questions.length + index + 1)),

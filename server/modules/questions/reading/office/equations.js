@@ -14,13 +14,26 @@ const ACCENTS = {
   "\u20D7": "\\overrightarrow",
   "\u20E1": "\\overleftrightarrow",
 };
-const BRACKETS = { "": ".", "{": "\\{", "}": "\\}", "‖": "\\|", "〈": "\\langle ", "〉": "\\rangle " };
+const BRACKETS = {
+  "": ".",
+  "{": "\\{",
+  "}": "\\}",
+  "‖": "\\|",
+  "〈": "\\langle ",
+  "〉": "\\rangle ",
+};
 
 function runOf(run) {
-  const text = cleaned(childrenOf(run, "t").map((part) => part.text).join(""));
+  const text = cleaned(
+    childrenOf(run, "t")
+      .map((part) => part.text)
+      .join(""),
+  );
   if (FUNCTIONS.test(text)) return `\\${text} `;
   const tex = escapedForTex(text.replace(/[\u2061-\u2064]/g, ""));
-  const isWords = childrenOf(run, "rPr").some((style) => isOn(style, "nor") || valueOf(style, "sty") === "p");
+  const isWords = childrenOf(run, "rPr").some(
+    (style) => isOn(style, "nor") || valueOf(style, "sty") === "p",
+  );
   // TeX ignores spaces, which would run the words of "5 cm" together.
   const spaced = tex.replace(/(?<=[\da-z]) +(?=[a-z])/gi, "\\ ");
   return isWords && /[a-z]/i.test(text) ? `\\mathrm{${spaced}}` : spaced;
@@ -63,7 +76,9 @@ function converter(onUnknown) {
     limLow: (node) => `\\underset${part(node, "lim")}${part(node, "e")}`,
     limUpp: (node) => `\\overset${part(node, "lim")}${part(node, "e")}`,
     m: (node) =>
-      `\\begin{matrix}${childrenOf(node, "mr").map((row) => each(row, "e").join("&")).join("\\\\ ")}\\end{matrix}`,
+      `\\begin{matrix}${childrenOf(node, "mr")
+        .map((row) => each(row, "e").join("&"))
+        .join("\\\\ ")}\\end{matrix}`,
     eqArr: (node) =>
       `\\begin{array}{l}${each(node, "e").join("\\\\ ").replaceAll("\\&", "")}\\end{array}`,
     box: (node) => part(node, "e"),

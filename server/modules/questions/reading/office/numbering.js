@@ -47,22 +47,27 @@ export function listCounter(parts) {
     const depth = Math.min(8, Number(settingOf(paragraph, "ilvl")) || 0);
     const atDepth = (nodes, at) => nodes.find(({ attributes }) => Number(attributes.ilvl) === at);
     const overrideAt = (at) => atDepth(childrenOf(lists.get(listId), "lvlOverride"), at);
-    const levelAt = (at) => childOf(overrideAt(at), "lvl") ?? atDepth(childrenOf(definition, "lvl"), at);
-    const startAt = (at) => Number(valueOf(overrideAt(at), "startOverride") ?? valueOf(levelAt(at), "start") ?? 1);
+    const levelAt = (at) =>
+      childOf(overrideAt(at), "lvl") ?? atDepth(childrenOf(definition, "lvl"), at);
+    const startAt = (at) =>
+      Number(valueOf(overrideAt(at), "startOverride") ?? valueOf(levelAt(at), "start") ?? 1);
 
     // Lists of one definition count on from each other, unless one is set to restart.
     const counted = (counts.get(definition) ?? []).slice(0, depth + 1);
-    const restarts = childOf(overrideAt(depth), "startOverride") && !started.has(`${listId}:${depth}`);
+    const restarts =
+      childOf(overrideAt(depth), "startOverride") && !started.has(`${listId}:${depth}`);
     counted[depth] = restarts || counted[depth] === undefined ? startAt(depth) : counted[depth] + 1;
     counts.set(definition, counted);
     started.add(`${listId}:${depth}`);
 
     const format = valueOf(levelAt(depth), "numFmt");
     if (format === "bullet") return "• ";
-    const label = (valueOf(levelAt(depth), "lvlText") ?? "").slice(0, 40).replace(/%(\d)/g, (_, level) => {
-      const count = counted[level - 1] ?? startAt(level - 1);
-      return FORMATS[valueOf(levelAt(level - 1), "numFmt")]?.(count) ?? count;
-    });
+    const label = (valueOf(levelAt(depth), "lvlText") ?? "")
+      .slice(0, 40)
+      .replace(/%(\d)/g, (_, level) => {
+        const count = counted[level - 1] ?? startAt(level - 1);
+        return FORMATS[valueOf(levelAt(level - 1), "numFmt")]?.(count) ?? count;
+      });
     return format === "none" || !label ? "" : `${/^\w+$/.test(label) ? `${label}.` : label} `;
   };
 }

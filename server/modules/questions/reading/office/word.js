@@ -22,7 +22,9 @@ function documentReader({ parts }, name, shelf) {
   function drawingOf(node) {
     const pictures = [
       ...descendantsOf(node, "pic").map((pic) => pictureOf(pic, parts, links)),
-      ...descendantsOf(node, "imagedata").map(({ attributes }) => ({ bytes: parts[links.get(attributes.id)] })),
+      ...descendantsOf(node, "imagedata").map(({ attributes }) => ({
+        bytes: parts[links.get(attributes.id)],
+      })),
     ];
     const boxed = descendantsOf(node, "txbxContent").flatMap(linesIn);
     const isPlain = pictures.length > 0 && !descendantsOf(node, "wsp").length;
@@ -31,8 +33,13 @@ function documentReader({ parts }, name, shelf) {
   }
 
   const INLINE = {
-    t: ({ text }, font) => cleaned(text).replace(/[^ ]/g, (sign) => (font && symbolOf(font, sign.charCodeAt(0))) || sign),
-    sym: ({ attributes }) => symbolOf(attributes.font, parseInt(attributes.char, 16)) ?? problemMark("lostLetters"),
+    t: ({ text }, font) =>
+      cleaned(text).replace(
+        /[^ ]/g,
+        (sign) => (font && symbolOf(font, sign.charCodeAt(0))) || sign,
+      ),
+    sym: ({ attributes }) =>
+      symbolOf(attributes.font, parseInt(attributes.char, 16)) ?? problemMark("lostLetters"),
     tab: () => "\t",
     br: () => "\n",
     cr: () => "\n",
@@ -57,7 +64,9 @@ function documentReader({ parts }, name, shelf) {
   }
 
   function paragraphOf(node) {
-    const text = piecesIn(node).map(([words, script]) => (script ? asScript(words, script) : words)).join("");
+    const text = piecesIn(node)
+      .map(([words, script]) => (script ? asScript(words, script) : words))
+      .join("");
     if (!text && childOf(node, "pPr", "rPr", "del")) return "";
     return labelOf(node) + text;
   }
@@ -75,7 +84,9 @@ function documentReader({ parts }, name, shelf) {
   function blocksIn(container) {
     return descendantsOf(container, "p", "tbl").flatMap((node) => {
       if (node.name === "p") return { text: paragraphOf(node) };
-      const rows = descendantsOf(node, "tr").map(rowOf).filter((cells) => cells.some(Boolean));
+      const rows = descendantsOf(node, "tr")
+        .map(rowOf)
+        .filter((cells) => cells.some(Boolean));
       return rows.length ? { rows } : [];
     });
   }

@@ -29,7 +29,10 @@ function withScripts(string) {
 function numberFormatsOf(parts) {
   const styles = partOf(parts, "xl/styles.xml");
   const own = new Map(
-    descendantsOf(childOf(styles, "numFmts"), "numFmt").map(({ attributes }) => [attributes.numFmtId, attributes.formatCode]),
+    descendantsOf(childOf(styles, "numFmts"), "numFmt").map(({ attributes }) => [
+      attributes.numFmtId,
+      attributes.formatCode,
+    ]),
   );
   return childrenOf(childOf(styles, "cellXfs"), "xf").map(
     ({ attributes: { numFmtId } }) => own.get(numFmtId) ?? ssf.get_table()[numFmtId],
@@ -49,11 +52,17 @@ function overlaysOf(sheet, { parts }, name, shelf) {
   const drawingName = linksOf(parts, name).get(childOf(sheet, "drawing")?.attributes.id);
   if (!parts[drawingName]) return [];
   const links = linksOf(parts, drawingName);
-  return descendantsOf(partOf(parts, drawingName), "oneCellAnchor", "twoCellAnchor").map((anchor) => {
-    const pictures = descendantsOf(anchor, "pic").map((pic) => shelf.add(pictureOf(pic, parts, links)));
-    const [row, column] = ["row", "col"].map((part) => Number(childOf(anchor, "from", part).text));
-    return { row: row + 1, column, mark: pictures.join("") || problemMark("shape") };
-  });
+  return descendantsOf(partOf(parts, drawingName), "oneCellAnchor", "twoCellAnchor").map(
+    (anchor) => {
+      const pictures = descendantsOf(anchor, "pic").map((pic) =>
+        shelf.add(pictureOf(pic, parts, links)),
+      );
+      const [row, column] = ["row", "col"].map((part) =>
+        Number(childOf(anchor, "from", part).text),
+      );
+      return { row: row + 1, column, mark: pictures.join("") || problemMark("shape") };
+    },
+  );
 }
 
 /** `[{ name, rows }]`, each row a list of marked texts. */
@@ -62,7 +71,9 @@ export async function sheetsOfWorkbook(file, shelf) {
   const sheets = await sheetsOf(file);
   return unlessDamaged(() => {
     const links = linksOf(parts, WORKBOOK);
-    const listed = descendantsOf(partOf(parts, WORKBOOK), "sheet").map(({ attributes }) => attributes);
+    const listed = descendantsOf(partOf(parts, WORKBOOK), "sheet").map(
+      ({ attributes }) => attributes,
+    );
     const strings = childrenOf(partOf(parts, "xl/sharedStrings.xml"), "si").map(withScripts);
     const formats = numberFormatsOf(parts);
 
@@ -90,7 +101,10 @@ export async function sheetsOfWorkbook(file, shelf) {
       for (const overlay of overlaysOf(sheet, file, partName, shelf))
         change(overlay, (text) => text + overlay.mark);
       const inOrder = [...rows].sort(([a], [b]) => a - b);
-      return { name, rows: inOrder.map(([, cells]) => Array.from(cells, (cell = "") => cell.trim())) };
+      return {
+        name,
+        rows: inOrder.map(([, cells]) => Array.from(cells, (cell = "") => cell.trim())),
+      };
     });
   });
 }

@@ -8,7 +8,9 @@ function simplified({ name, attributes, children }) {
   const elements = children.filter(({ type }) => type === "element");
   return {
     name: local(name),
-    attributes: Object.fromEntries(Object.entries(attributes).map(([key, value]) => [local(key), value])),
+    attributes: Object.fromEntries(
+      Object.entries(attributes).map(([key, value]) => [local(key), value]),
+    ),
     children: elements.map(simplified),
     text: elements.length ? "" : children.map(({ text }) => text ?? "").join(""),
   };
@@ -22,7 +24,8 @@ export const partOf = (parts, name) =>
 export const childOf = (node, ...names) =>
   names.reduce((parent, name) => parent?.children.find((child) => child.name === name), node);
 
-export const childrenOf = (node, name) => node?.children.filter((child) => child.name === name) ?? [];
+export const childrenOf = (node, name) =>
+  node?.children.filter((child) => child.name === name) ?? [];
 
 export const valueOf = (node, ...names) => childOf(node, ...names)?.attributes.val;
 
@@ -32,7 +35,9 @@ export const isOn = (node, ...names) =>
 
 /** The outermost elements of some names, at any depth. */
 export const descendantsOf = (node, ...names) =>
-  node?.children.flatMap((child) => (names.includes(child.name) ? child : descendantsOf(child, ...names))) ?? [];
+  node?.children.flatMap((child) =>
+    names.includes(child.name) ? child : descendantsOf(child, ...names),
+  ) ?? [];
 
 /** The parts that a part refers to, as a Map from a relationship's id to the part's name. */
 export function linksOf(parts, name) {
@@ -49,7 +54,9 @@ export function linksOf(parts, name) {
 /** `{ bytes, crop? }` of a DrawingML <pic>. A picture that is only linked has no bytes. */
 export function pictureOf(pic, parts, links) {
   const edges = childOf(pic, "blipFill", "srcRect")?.attributes ?? {};
-  const [left, top, right, bottom] = ["l", "t", "r", "b"].map((edge) => Math.max(0, (edges[edge] ?? 0) / 100_000));
+  const [left, top, right, bottom] = ["l", "t", "r", "b"].map((edge) =>
+    Math.max(0, (edges[edge] ?? 0) / 100_000),
+  );
   return {
     bytes: parts[links.get(childOf(pic, "blipFill", "blip")?.attributes.embed)],
     crop: left + top + right + bottom > 0 ? { left, top, right, bottom } : undefined,
