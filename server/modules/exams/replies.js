@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { timestamp } from "../../../rules/inputs/fields.js";
+import { formulaSheet } from "../questions/index.js";
 
 const string = z.string();
 const number = z.number();
@@ -106,6 +107,7 @@ export const attemptReply = attemptStatus.extend({
   unmarkedEssays: number,
   questionOrder: z.array(string),
   questions: z.array(shownQuestion),
+  formulas: formulaSheet.optional(),
   answers: z.array(
     z.object({
       questionId: string,

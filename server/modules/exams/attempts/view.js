@@ -1,5 +1,9 @@
 import { isRunning } from "../../../../rules/examAccess.js";
+import { sheetOfPaper } from "../../questions/index.js";
 import { paperOf } from "../papers.js";
+
+const formulasOf = async (db, { examId, revision }) =>
+  sheetOfPaper(examId, revision, (await paperOf(db, examId, revision)).questions);
 
 function shownQuestions(attempt, paper) {
   return attempt.questionOrder.map((id, position) => {
@@ -52,6 +56,7 @@ export async function describeAttempt(db, attempt, now) {
   return {
     ...attempt,
     serverTime: now,
+    formulas: isRunning(attempt) ? await formulasOf(db, attempt) : undefined,
     score: attempt.showResult ? attempt.score : null,
     questions: isRunning(attempt)
       ? shownQuestions(attempt, await paperOf(db, attempt.examId, attempt.revision))
