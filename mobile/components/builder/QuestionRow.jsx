@@ -4,8 +4,8 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { OPTION_LETTERS } from "../../../rules/examLimits.js";
 import { partsOf } from "../../../rules/richText.js";
-import { Badge, Button, ButtonRow, IconButton, ListRow, Panel } from "../kit";
-import { needsTypesetting, RichText } from "../questions/RichText";
+import { Badge, Button, ButtonRow, Detail, IconButton, ListRow, Panel, Row } from "../kit";
+import { RichText } from "../questions/RichText";
 import { QuestionEditor } from "./QuestionEditor";
 
 const EXCERPT_LENGTH = 90;
@@ -88,30 +88,24 @@ export const QuestionRow = memo(function QuestionRow({
   }
 
   const excerpt = excerptOf(question.text);
-  const isTypeset = needsTypesetting(excerpt);
   const letter = OPTION_LETTERS[question.correctIndex];
   return (
-    <ListRow
-      heading={heading}
-      detail={
-        !isTypeset && (excerpt || t(question.imageUrl ? "questions.image" : "builder.unwritten"))
-      }
-      onPress={() => actions.open(question.id)}
-      actions={movers}
-      badges={
-        <>
-          <Badge
-            label={letter ? t("builder.key", { letter }) : t(`questions.kinds.${question.kind}`)}
-          />
-          <Badge
-            tone="quiet"
-            label={t("questions.points", { count: Number(question.points) || 0 })}
-          />
-          {hasErrors ? <Badge tone="bad" label={t("builder.unfinished")} /> : null}
-        </>
-      }
-    >
-      {isTypeset ? <RichText text={excerpt} /> : null}
+    <ListRow heading={heading} onPress={() => actions.open(question.id)} actions={movers}>
+      {excerpt ? (
+        <RichText text={excerpt} />
+      ) : (
+        <Detail>{t(question.imageUrl ? "questions.image" : "builder.unwritten")}</Detail>
+      )}
+      <Row wrap gap="xs">
+        <Badge
+          label={letter ? t("builder.key", { letter }) : t(`questions.kinds.${question.kind}`)}
+        />
+        <Badge
+          tone="quiet"
+          label={t("questions.points", { count: Number(question.points) || 0 })}
+        />
+        {hasErrors ? <Badge tone="bad" label={t("builder.unfinished")} /> : null}
+      </Row>
     </ListRow>
   );
 });

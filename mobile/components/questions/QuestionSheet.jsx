@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EXAM_LIMITS, OPTION_LETTERS } from "../../../rules/examLimits.js";
 import { color, outlined, radius, size, space } from "../../constants/tokens";
-import { Column, Heading, Picture, Tap, TextBox } from "../kit";
+import { Column, Heading, Picture, Row, Tap, TextBox } from "../kit";
 import { RichText } from "./RichText";
 
 const OPTION_IMAGE_HEIGHT = 140;
@@ -44,7 +44,11 @@ export function OptionRow({ question, index, isChosen, onPress, mark }) {
         <Heading tone={isChosen ? "light" : "info"}>{OPTION_LETTERS[index]}</Heading>
       </View>
       <Column grow gap="xs">
-        {question.options[index] ? <RichText text={question.options[index]} /> : null}
+        {question.options[index] ? (
+          <Row>
+            <RichText text={question.options[index]} />
+          </Row>
+        ) : null}
         {imageUrl ? <Picture url={imageUrl} maxHeight={OPTION_IMAGE_HEIGHT} /> : null}
       </Column>
       {mark}

@@ -33,6 +33,21 @@ export const ImportedQuestion = memo(function ImportedQuestion({ item, onChange 
       {notices.map((message) => (
         <Notice key={message} tone={isReady ? "warn" : "bad"} message={message} />
       ))}
+      <Row between wrap>
+        <Check
+          label={t("questions.take", { number })}
+          value={isTaken}
+          onChange={(takes) => onChange(id, { isTaken: takes })}
+        />
+        {step === "shown" ? (
+          <Button
+            small
+            look={notices.length ? "filled" : "outlined"}
+            label={t(notices.length ? "questions.fix" : "common.edit")}
+            onPress={() => setStep("editing")}
+          />
+        ) : null}
+      </Row>
       {step === "shown" ? (
         <KeyedQuestion question={question} />
       ) : (
@@ -54,23 +69,7 @@ export const ImportedQuestion = memo(function ImportedQuestion({ item, onChange 
           />
         </>
       )}
-      <Row between wrap>
-        <Check
-          label={t("questions.take", { number })}
-          value={isTaken}
-          onChange={(takes) => onChange(id, { isTaken: takes })}
-        />
-        {step === "shown" ? (
-          <Button
-            small
-            look={notices.length ? "filled" : "outlined"}
-            label={t(notices.length ? "questions.fix" : "common.edit")}
-            onPress={() => setStep("editing")}
-          />
-        ) : (
-          <Button small label={t("builder.fold")} onPress={finish} />
-        )}
-      </Row>
+      {step === "shown" ? null : <Button small label={t("builder.fold")} onPress={finish} />}
     </Panel>
   );
 });

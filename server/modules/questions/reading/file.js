@@ -76,9 +76,10 @@ export async function readQuestionFile(bytes) {
   if (file.kind === "text") readText(cleaned(file.text), reading, shelf);
   if (file.kind === "docx") readBlocks(await blocksOfDocument(file, shelf), reading, shelf);
   if (file.kind === "xlsx") readSheets(await sheetsOfWorkbook(file, shelf), reading, shelf);
+  const items = finishDrafts(reading);
   const skipped = reading.skipped.map(unmarked);
   return {
-    items: finishDrafts(reading.drafts),
+    items,
     pictures: shelf.pictures,
     problems: reading.problems.slice(0, SKIPPED_SHOWN),
     skippedPictures: skipped.flatMap(({ pictures }) => pictures).length,

@@ -54,7 +54,7 @@ function choiceOf(draft, all, problems) {
   };
 }
 
-function finished(draft) {
+function finished(draft, skipped) {
   const problems = [...draft.problems];
   function take(marked, limit) {
     const { text, pictures, problems: codes } = unmarked(marked ?? "");
@@ -75,6 +75,9 @@ function finished(draft) {
   const kindProblem = kindProblemOf(draft, options.length > 0);
   const isChoice =
     options.length > 0 || CHOICE_KINDS.test(bareName(draft.kind ?? "")) || keys.some(isLetterKey);
+  // Under a letter key, further lines explain it, and a choice question has no place for that.
+  if (options.length)
+    skipped.push(...keys.flatMap((key) => /^[a-h]\W?\n(.+)/is.exec(key)?.[1] ?? []));
   const answerProblems = [];
   const answers = isChoice
     ? choiceOf({ ...draft, keys }, options, answerProblems)
@@ -85,7 +88,7 @@ function finished(draft) {
   if (EMPHASIS.test(stem.text)) problems.push({ code: "emphasis" });
   if (!isChoice && OPTIONS_IN_TEXT.test(stem.text.slice(0, 400)) && !/\na[.)]/i.test(stem.text))
     problems.push({ code: "optionsInText" });
-  const model = [...(isChoice ? [] : keys), draft.modelAnswer].filter(Boolean).join("\n");
+  const model = [...(options.length ? [] : keys), draft.modelAnswer].filter(Boolean).join("\n");
   const question = {
     ...answers,
     text: stem.text,
@@ -98,8 +101,8 @@ function finished(draft) {
 }
 
 /** `[{ number, question, problems }]`, without the numbered blanks of a template. */
-export function finishDrafts(drafts) {
-  const items = drafts.flatMap(finished);
+export function finishDrafts({ drafts, skipped }) {
+  const items = drafts.flatMap((draft) => finished(draft, skipped));
   if (items.length > EXAM_LIMITS.questions) throw refuse.tooManyQuestions();
   if (!items.length) throw refuse.noQuestions();
   return items;

@@ -36,7 +36,7 @@ const escaped = (text, signs) =>
 const withFormulasEscaped = (text) =>
   partsOf(text.replaceAll("\\$", "\uE002"))
     .map(({ text: words, source }) => {
-      const isPlainTex = source && !/\\[\\{}=:]|\{\s*[=~]|\s~/.test(source);
+      const isPlainTex = source && !/\\[\\{}=:#~]|\{\s*[=~]|\s~/.test(source);
       return isPlainTex ? source.replace(/[\\{}=~#:]/g, "\\$&") : (words ?? source);
     })
     .join("")

@@ -92,7 +92,9 @@ export function readGrid(rows, reading, knownColumns) {
   const unread = new Set();
   for (let at = 0; at < rows.length; at += 1) {
     const cells = rows[at];
-    const heading = headingIn(cells, rows[at + 1]);
+    // A heading may be repeated or changed further down, but a row with a number is a question.
+    const isNumbered = columns && cells.some((cell) => /^\d+$/.test(cell));
+    const heading = !isNumbered && headingIn(cells, rows[at + 1]);
     const skip = () => reading.skipped.push(cells.filter(Boolean).join(" "));
     if (heading) {
       [columns, draft] = [heading.columns, undefined];

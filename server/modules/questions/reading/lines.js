@@ -37,7 +37,7 @@ function optionsIn(line, first) {
     const [{ length }, star, letter] = match;
     const last = starts.at(-1);
     const step = letter.charCodeAt(0) - last.letter.charCodeAt(0);
-    const isApart = /\t|  $/.test(line.slice(Math.max(0, match.index - 2), match.index));
+    const isApart = /\t| {2}$/.test(line.slice(Math.max(0, match.index - 2), match.index));
     if (match.index >= last.end && step > 0 && step < 8 && (isApart || step === 1))
       starts.push({ at: match.index, end: match.index + length, star, letter, isApart });
   }

@@ -14,7 +14,8 @@ const INVISIBLE = /[\0-\x08\x0E-\x1F\u00AD\u200B\u2060\uFEFF\uE000\uE001]/g;
 /** Text from a file, with ordinary spaces, and with nothing that could pass for a mark. */
 export const cleaned = (text) =>
   text
-    .normalize("NFC")
+    // Latin accents only: normalising would also reorder the vowel marks of a verse.
+    .replace(/[a-z][\u0300-\u036F]{1,3}/gi, (letter) => letter.normalize("NFC"))
     .replace(INVISIBLE, "")
     .replace(SPACES, " ")
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, "\n");

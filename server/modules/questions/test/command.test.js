@@ -26,7 +26,7 @@ const ESSAY = {
   correctIndex: null,
 };
 
-test.each([
+test.concurrent.each([
   ["questions-numbered.txt", [CAPITAL, ALGEBRA, ESSAY], []],
   ["questions-rows.xlsx", [CAPITAL, ALGEBRA, ESSAY], []],
   ["questions-table.docx", [CAPITAL], []],
