@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { audit } from "../../platform/audit.js";
 import { groupedBy, insertAll, isAmong } from "../../platform/database/queries.js";
-import { rooms } from "../../platform/realtime.js";
 
 /** "Work" is what a grade is for: an exam's row or an assessment's, with the column that points at it. */
 export const examWork = (exam) => ({ ...exam, column: "examId" });
@@ -77,13 +76,4 @@ export async function setGrades(trx, request, work, scores, reason) {
     })),
   );
   return changes;
-}
-
-/** Call after the commit. Students hear of a new or changed grade, but the notice holds no score. */
-export function announceGrades(realtime, { title }, changes) {
-  const told = changes.filter(({ to }) => to !== null);
-  realtime.notify(
-    told.map(({ studentId }) => rooms.person(studentId)),
-    { kind: "grade", title, href: "/grades" },
-  );
 }
