@@ -29,3 +29,5 @@ export function studentAverage(columns, scores) {
     ),
   );
 }
+
+export const mayStillSit = ({ status }) => status === "waiting" || status === "running";

@@ -1,4 +1,8 @@
+import { randomUUID } from "node:crypto";
+import { DAY } from "../../../../rules/schoolTime.js";
+import { insertAll } from "../../../platform/database/queries.js";
 import { CHOICE, ESSAY, publishExam, sitExam } from "../../../test/support/exams.js";
+import { addPeople } from "../../accounts/index.js";
 
 export const assessmentBody = (school, changes) => ({
   title: "Praktik Mengukur",
@@ -22,3 +26,27 @@ export async function satWithEssay(school, changes) {
 
 export const gradesIn = async (person, exam) =>
   (await person.get(`/grades?examId=${exam.id}`)).items;
+
+/** Signed-in pupils, in the order of their names, without the cost of hashing their passcodes. */
+export async function seatClass(school, classId, count) {
+  const now = school.clock.now();
+  const people = Array.from({ length: count }, (_, seat) => ({
+    name: `Murid ${String(seat + 1).padStart(4, "0")}`,
+    role: "student",
+    studentNumber: randomUUID().slice(0, 13),
+    passcodeHash: "unusable",
+    classId,
+  }));
+  const profiles = await addPeople(school.db, people, now - DAY);
+  const sessions = profiles.map(({ id }) => ({
+    id,
+    profileId: id,
+    deviceId: id,
+    generation: 0,
+    expiresAt: now + DAY,
+  }));
+  await insertAll(school.db, "sessions", sessions);
+  return profiles.map((profile) =>
+    school.clientFor({ profile, accessToken: school.platform.callers.issueToken(profile.id, now) }),
+  );
+}

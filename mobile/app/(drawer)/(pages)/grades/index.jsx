@@ -1,0 +1,1 @@
+export { GradeList as default } from "../../../../components/grades/GradeList";

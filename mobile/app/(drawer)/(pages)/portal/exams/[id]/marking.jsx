@@ -1,0 +1,3 @@
+import { gradingPage } from "../../../../../../components/grading/gradingPage";
+
+export default gradingPage("MarkingPage");

@@ -1,0 +1,3 @@
+import { readAll } from "./client";
+
+export const ownGrades = () => readAll("/grades");
