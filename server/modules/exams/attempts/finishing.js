@@ -1,10 +1,21 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { isRunning, RUNNING_STATES } from "../../../../rules/examAccess.js";
 import { scorePaper } from "../../../../rules/scoring.js";
+import { isAmong } from "../../../platform/database/queries.js";
 import { paperOf } from "../papers.js";
 import { lockAttempts, readAnswers } from "./rows.js";
 
 const SWEEP_BATCH = 100;
+
+/** A key may have been corrected while the attempts' lock was awaited, so the revision read with them can be old. */
+async function currentRevisions(trx, attempts) {
+  const exams = await trx
+    .selectFrom("exams")
+    .select(["id", "revision"])
+    .where(isAmong("id", [...new Set(attempts.map(({ examId }) => examId))]))
+    .execute();
+  return new Map(exams.map(({ id, revision }) => [id, revision]));
+}
 
 /** Submits and scores those of the locked `attempts` that still run, and returns them as they now are. */
 export async function finishAttempts(trx, attempts, { now, endedBy }) {
@@ -14,9 +25,10 @@ export async function finishAttempts(trx, attempts, { now, endedBy }) {
     running.map(({ id }) => id),
     ["choiceIndex", "awardedPoints"],
   );
+  const revisions = await currentRevisions(trx, running);
   const finished = [];
   for (const attempt of running) {
-    const { questions } = await paperOf(trx, attempt.examId, attempt.revision);
+    const { questions } = await paperOf(trx, attempt.examId, revisions.get(attempt.examId));
     const { score, unmarkedEssays } = scorePaper(questions, answersOf(attempt.id));
     const ending =
       now >= attempt.deadline
