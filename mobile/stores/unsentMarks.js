@@ -62,7 +62,8 @@ export async function sendMarks() {
       examIds.add(mark.examId);
       if (isNewest(mark)) dropMark(mark);
     } catch (error) {
-      const mayWorkLater = error.isTemporary || mark.ownerId !== ownerId();
+      const mayWorkLater =
+        error.isTemporary || error.code === "too_many_requests" || mark.ownerId !== ownerId();
       const why = mayWorkLater ? { isDelayed: true } : { refusal: error.message };
       if (isNewest(mark)) keep({ ...mark, ...why });
       if (!mayWorkLater) continue;

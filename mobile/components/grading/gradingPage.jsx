@@ -1,9 +1,6 @@
-import { lazy } from "react";
+import * as pages from "./pages";
 
-/** These pages share much, so they load as one script, and only for someone who opens one. */
-export function gradingPage(name) {
-  const Page = lazy(async () => ({ default: (await import("./pages"))[name] }));
-  return function GradingPage() {
-    return <Page />;
-  };
-}
+const byName = { ...pages };
+
+/** A phone has the whole app in one bundle, so there is nothing to load later. */
+export const gradingPage = (name) => byName[name];
