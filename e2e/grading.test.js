@@ -130,6 +130,7 @@ test("in the demo, practical marks join a gradebook whose sheet and print match 
   await page.keyboard.type("87,5\n\n90\n");
   await page.button("Save scores").click();
   await page.sees("Saved");
+  expect(await page.field(/^Bagas/).inputValue()).toBe("90");
   await page.portray("assessment");
   await page.goBack();
   await page.sees("87.5");

@@ -2,9 +2,9 @@ import { averageOf, isBelow } from "./gradebook.js";
 import { say } from "./language.js";
 
 // The screen, the printed page and the spreadsheet all draw these tables, so they cannot differ.
-// A table is { headings, rows, footer }, and a cell is text, a number, or null for nothing.
+// A table is { keys, headings, rows, footer }, and a cell is text, a number, or null for nothing.
 
-export const STATUS_TEXTS = {
+const STATUS_TEXTS = {
   waiting: ["Belum mulai", "Not started"],
   running: ["Mengerjakan", "In progress"],
   absent: ["Tidak ikut", "Absent"],
@@ -23,6 +23,7 @@ const TEXTS = {
   remedial: ["Remedial", "Remedial"],
   counted: ["Nilai akhir", "Counted"],
   average: ["Rata-rata", "Average"],
+  noScore: ["Belum ada", "No score"],
   passed: ["Tuntas", "Passed"],
   below: ["Belum tuntas", "Below pass mark"],
 };
@@ -63,11 +64,13 @@ export function examTable({ passMark, remedials }, rows, language) {
 
 /** A class by its exams and assessments. */
 export function classTable({ columns, rows }, language) {
-  const shown = (cell) => cell && (cell.score ?? say(STATUS_TEXTS[cell.status], language));
-  const works = columns.map(({ title }, index) => ({
+  // An empty box in paper or practical work does not say whether the student was there.
+  const shown = (cell, isExam) =>
+    cell && (cell.score ?? say(isExam ? STATUS_TEXTS[cell.status] : TEXTS.noScore, language));
+  const works = columns.map(({ title, isExam }, index) => ({
     key: "work",
     heading: title,
-    cell: (row) => shown(row.cells[index]),
+    cell: (row) => shown(row.cells[index], isExam),
     averaged: (row) => row.cells[index]?.score,
   }));
   return tableOf([NAME, scores("average", (row) => row.average), ...works, NUMBER], rows, language);

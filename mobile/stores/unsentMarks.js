@@ -23,7 +23,8 @@ const keep = (mark) => useUnsentMarks.setState({ [markKey(mark)]: mark });
 const isNewest = (mark) => useUnsentMarks.getState()[markKey(mark)] === mark;
 
 export function dropMark(mark) {
-  const { [markKey(mark)]: dropped, ...others } = useUnsentMarks.getState();
+  const others = { ...useUnsentMarks.getState() };
+  delete others[markKey(mark)];
   useUnsentMarks.setState(others, true);
 }
 

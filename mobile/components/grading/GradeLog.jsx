@@ -4,13 +4,16 @@ import { gradeLog } from "../../services/api/grading";
 import { formatDate, formatNumber, formatTime } from "../../services/formats";
 import { Body, ListRow, PagedList, Screen } from "../kit";
 
+const changeOf = ({ from, to }) =>
+  from === null ? formatNumber(to) : `${formatNumber(from)} → ${formatNumber(to)}`;
+
 function Entry({ entry: { action, at, actorName, studentName, reason, details } }) {
   const { t } = useTranslation();
   const facts = [
     studentName,
     details.question && t("questions.number", { number: details.question }),
     details.count && t("grading.students", { count: details.count }),
-    "to" in details && `${formatNumber(details.from)} → ${formatNumber(details.to)}`,
+    "to" in details && changeOf(details),
   ].filter(Boolean);
   return (
     <ListRow

@@ -17,7 +17,8 @@ const SHAPES = {
   result: { width: 136 },
   className: { width: 72 },
   number: { width: 132 },
-  work: { width: 124, numeric: true },
+  average: { width: 84, numeric: true },
+  work: { width: 124 },
 };
 const PORTRAIT_COLUMNS = 8;
 
@@ -108,6 +109,7 @@ const styles = StyleSheet.create({
   link: {
     minHeight: size.target,
     marginVertical: -space.xs,
+    paddingVertical: space.xs,
     minWidth: size.target,
     maxWidth: "100%",
     justifyContent: "center",

@@ -6,6 +6,7 @@ import { tellDone } from "../../services/feedback";
 import { formatNumber } from "../../services/formats";
 import { Check } from "../form";
 import { Button, ButtonRow, Column, Dialog, Notice } from "../kit";
+import { NameList } from "./NameList";
 
 const STEPS = {
   publish: { from: "scored", send: publishGrades, look: "filled" },
@@ -40,15 +41,18 @@ function ChoiceDialog({ step, work, candidates, unmarked, onClose }) {
           value={!picked}
           onChange={(isOn) => setPicked(isOn ? null : [])}
         />
-        {picked &&
-          candidates.map(({ studentId, name, className, score }) => (
-            <Check
-              key={studentId}
-              label={[name, className, formatNumber(score)].filter(Boolean).join(" · ")}
-              value={picked.includes(studentId)}
-              onChange={(isOn) => pick(studentId, isOn)}
-            />
-          ))}
+        {picked && (
+          <NameList>
+            {candidates.map(({ studentId, name, className, score }) => (
+              <Check
+                key={studentId}
+                label={[name, className, formatNumber(score)].filter(Boolean).join(" · ")}
+                value={picked.includes(studentId)}
+                onChange={(isOn) => pick(studentId, isOn)}
+              />
+            ))}
+          </NameList>
+        )}
       </Column>
       {write.error ? <Notice tone="bad" message={write.error.message} /> : null}
       <ButtonRow>

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { color, size, space } from "../../../constants/tokens";
 import { NumberBox } from "../../form";
 import { Body, Column, Detail, Row } from "../../kit";
+import { selectsOnFocus } from "./selectsOnFocus";
 
 /** A box for each student. The form holds only what was typed, over the stored scores. Enter moves down, and at the end saves. */
 export function ScoreRows({ rows }) {
@@ -40,7 +41,7 @@ export function ScoreRows({ rows }) {
               }
               blurOnSubmit={false}
               enterKeyHint="next"
-              selectTextOnFocus
+              {...selectsOnFocus}
               style={styles.box}
             />
           </Row>

@@ -1,8 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import { size } from "../../../constants/tokens";
+import { StyleSheet } from "react-native";
 import { useWrite } from "../../../hooks/useWrite";
 import { correctKey, keyPreview } from "../../../services/api/grading";
 import { formatNumber } from "../../../services/formats";
@@ -19,6 +18,7 @@ import {
   Row,
   TextBox,
 } from "../../kit";
+import { NameList } from "../NameList";
 
 function Preview({ changes, unscored }) {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ function Preview({ changes, unscored }) {
       ) : null}
       {unscored ? <Notice message={t("grading.keys.unscored", { count: unscored })} /> : null}
       {changes.length ? (
-        <ScrollView nestedScrollEnabled tabIndex={0} style={styles.changes}>
+        <NameList>
           {changes.map(({ studentId, name, className, from, to }) => (
             <Row key={studentId} between top>
               <Detail>{[name, className].filter(Boolean).join(" · ")}</Detail>
@@ -44,7 +44,7 @@ function Preview({ changes, unscored }) {
               </Detail>
             </Row>
           ))}
-        </ScrollView>
+        </NameList>
       ) : null}
     </Column>
   );
@@ -86,6 +86,5 @@ export function RegradeDialog({ title, question, change, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  changes: { maxHeight: 4 * size.control },
   scores: { flexShrink: 0 },
 });
