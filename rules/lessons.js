@@ -41,7 +41,7 @@ export const plannedLessons = (slots, from, to) =>
         substituteId: null,
         note: null,
         rosterAt: null,
-        expectsRoll: slot.setOn <= date,
+        predatesSlot: date < slot.setOn,
       }));
   });
 

@@ -1,6 +1,7 @@
 import { TEACHING_ROLES } from "../../../rules/roles.js";
 import { WEEKDAY_NAMES } from "../../../rules/timetable.js";
 import { settleSetting } from "../../platform/settings.js";
+import { withNames } from "./names.js";
 import { refuse } from "./refusals.js";
 
 const LOCK = "timetableLock";
@@ -17,3 +18,7 @@ export const activeTeachers = (query) =>
 /** The refusal for one of `findClashes`'s results, whose `other` has its class, subject and teacher names. */
 export const clashRefusal = ({ index, kind, other }) =>
   refuse[`${kind}Clash`]({ ...other, day: WEEKDAY_NAMES[other.weekday], details: { index } });
+
+export async function requireNoClash(db, [clash]) {
+  if (clash) throw clashRefusal({ ...clash, other: (await withNames(db, [clash.other]))[0] });
+}

@@ -1,6 +1,6 @@
 import { isAmong } from "../../platform/database/queries.js";
 
-async function namesIn(db, table, ids) {
+export async function namesIn(db, table, ids) {
   const rows = await db
     .selectFrom(table)
     .select(["id", "name"])
@@ -22,4 +22,18 @@ export async function withNames(db, rows) {
     teacherName: people.get(row.teacherId),
     substituteName: people.get(row.substituteId) ?? null,
   }));
+}
+
+const { compare } = new Intl.Collator("id", { numeric: true });
+
+export const byName = (a, b) => compare(a.name, b.name);
+
+/** In the order of a class list. */
+export async function readStudents(db, ids) {
+  const students = await db
+    .selectFrom("profiles")
+    .select(["id", "name", "studentNumber"])
+    .where(isAmong("id", ids))
+    .execute();
+  return students.sort(byName);
 }

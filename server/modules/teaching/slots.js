@@ -6,7 +6,7 @@ import { groupedBy, insertAll, isAmong } from "../../platform/database/queries.j
 import { requireRows } from "../../platform/database/references.js";
 import { found } from "../../platform/refusals.js";
 import { readSchool } from "../school/index.js";
-import { activeTeachers, clashRefusal, lockTimetable } from "./clashes.js";
+import { activeTeachers, lockTimetable, requireNoClash } from "./clashes.js";
 import { withNames } from "./names.js";
 
 /** How far back a slot's lessons without a roll call outlive a change to the slot. */
@@ -30,7 +30,7 @@ export const lessonsOfSlots = (slots, from, to, timeZone) =>
     to,
   );
 
-export const lessonRowOf = ({ expectsRoll, ...row }) => row;
+export const lessonRowOf = ({ predatesSlot, ...row }) => row;
 
 async function requireBookable(trx, slots, replacedId) {
   const current = (query) => query.where("archivedAt", "is", null);
@@ -42,8 +42,7 @@ async function requireBookable(trx, slots, replacedId) {
     await requireRows(trx, { table, field, narrow, ids: slots.map((slot) => slot[field]) });
   }
   const others = (await selectSlots(trx).execute()).filter(({ id }) => id !== replacedId);
-  const [clash] = findClashes(others, slots);
-  if (clash) throw clashRefusal({ ...clash, other: (await withNames(trx, [clash.other]))[0] });
+  await requireNoClash(trx, findClashes(others, slots));
 }
 
 /** A new timetable fills its whole first week, unless the class already has a history that week. */
