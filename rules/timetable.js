@@ -45,3 +45,20 @@ export function findClashes(existing, added) {
     return [];
   });
 }
+
+const periodsOf = (slots) => {
+  const periods = new Map();
+  for (const { start, end } of slots)
+    periods.set(start + end, { start, end, uses: (periods.get(start + end)?.uses ?? 0) + 1 });
+  return [...periods.values()].sort((a, b) => b.uses - a.uses);
+};
+
+/** The rows of a weekly grid: the times of its `own` slots, and the school's commonest that fit between. */
+export function gridPeriods(own, all) {
+  const rows = periodsOf(own);
+  for (const period of periodsOf(all))
+    if (!rows.some((row) => timesOverlap(row, period))) rows.push(period);
+  return rows
+    .map(({ start, end }) => ({ start, end }))
+    .sort((a, b) => (a.start + a.end).localeCompare(b.start + b.end));
+}

@@ -24,6 +24,7 @@ const calendarEntry = examHeading.extend({
   teacherName: z.string(),
   isDraft: z.boolean(),
   isOwn: z.boolean(),
+  isAuthor: z.boolean(),
 });
 
 const plannedExam = z.object({
@@ -104,6 +105,7 @@ async function listCalendar(db, { caller, query }) {
         dueDate: dueDateOf(exam, timeZone),
         classNames: exam.classIds.map(nameOf),
         isDraft: exam.status === "draft",
+        isAuthor: exam.duty === "author",
         isOwn: exam.duty !== null || caller.role === "admin",
       };
     });
