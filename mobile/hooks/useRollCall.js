@@ -24,7 +24,11 @@ export function useRollCall(lessonId, onSaved) {
     mark: markOf(student) ?? "present",
   }));
   const saving = useWrite(
-    () => saveRollCall(lessonId, marks.filter(({ mark }) => mark !== "present")),
+    () =>
+      saveRollCall(
+        lessonId,
+        marks.filter(({ mark }) => mark !== "present"),
+      ),
     { done: t("teaching.rollSaved"), onSuccess: () => discard().then(onSaved) },
   );
   const setMark = useCallback((studentId, mark) => {

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
 import { useFormikContext } from "formik";
 import { useTranslation } from "react-i18next";
 import { EXAM_TYPES } from "../../../rules/examLimits.js";
@@ -15,11 +16,13 @@ import {
   TextField,
 } from "../form";
 import { Column, Loaded, Notice, Panel } from "../kit";
+import { ExamClashes } from "../teaching/ExamClashes";
 import { CoAuthorsField } from "./CoAuthorsField";
 
 export function ExamSettings({ isCreator }) {
   const { t } = useTranslation();
   const { values } = useFormikContext();
+  const { id: examId } = useLocalSearchParams();
   const subjects = useQuery(allSubjects());
   const classes = useQuery(allClasses());
   const types = EXAM_TYPES.map((value) => ({ value, label: t(`common.examTypes.${value}`) }));
@@ -46,6 +49,12 @@ export function ExamSettings({ isCreator }) {
           name="closesAt"
           label={t("builder.closesAt")}
           hint={t("builder.zoneHint", { zone: zoneLabel() })}
+        />
+        <ExamClashes
+          classIds={values.classIds}
+          opensAt={values.opensAt}
+          closesAt={values.closesAt}
+          examId={examId}
         />
         <NumberField name="durationMin" label={t("builder.durationMin")} inputMode="numeric" />
         {minutes > 0 && minutes < values.durationMin ? (

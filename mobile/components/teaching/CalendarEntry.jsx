@@ -25,7 +25,11 @@ export function CalendarEntry({ exam }) {
       }
       actions={
         exam.isAuthor ? (
-          <IconButton label={`${t("teaching.copyExam")}: ${exam.title}`} icon={Copy} href={`${href}/copy`} />
+          <IconButton
+            label={`${t("teaching.copyExam")}: ${exam.title}`}
+            icon={Copy}
+            href={`${href}/copy`}
+          />
         ) : null
       }
     >

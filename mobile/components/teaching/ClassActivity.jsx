@@ -25,7 +25,12 @@ const Flags = ({ student: { sitting, roll } }) => (
 
 function StudentTable({ students }) {
   const { t } = useTranslation();
-  const figure = (title, valueOf) => ({ title, numeric: true, width: 116, cell: (student) => formatNumber(valueOf(student)) });
+  const figure = (title, valueOf) => ({
+    title,
+    numeric: true,
+    width: 116,
+    cell: (student) => formatNumber(valueOf(student)),
+  });
   const nameCell = (student) => (
     <Tap role="link" href={hrefOf(student)} style={styles.name}>
       <Detail bold tone="info" style={styles.link}>
@@ -44,7 +49,9 @@ function StudentTable({ students }) {
       rows={students}
       columns={[
         { title: t("common.name"), width: 180, grow: true, cell: nameCell },
-        ...["average", "sat", "missed", "violations"].map((name) => figure(t(`teaching.${name}`), (student) => student[name])),
+        ...["average", "sat", "missed", "violations"].map((name) =>
+          figure(t(`teaching.${name}`), (student) => student[name]),
+        ),
         figure(t("teaching.headings.rate"), ({ roll }) => roll.rate),
         { title: t("teaching.flags"), width: 200, grow: true, cell: flagsCell },
       ]}
@@ -65,8 +72,12 @@ function StudentRow({ student }) {
       )}
       badges={
         <>
-          {missed ? <Badge tone="warn" label={t("teaching.missedCount", { count: missed })} /> : null}
-          {violations ? <Badge tone="bad" label={t("teaching.violationCount", { count: violations })} /> : null}
+          {missed ? (
+            <Badge tone="warn" label={t("teaching.missedCount", { count: missed })} />
+          ) : null}
+          {violations ? (
+            <Badge tone="bad" label={t("teaching.violationCount", { count: violations })} />
+          ) : null}
           <Flags student={student} />
         </>
       }
@@ -98,7 +109,9 @@ export function ClassActivity({ classId }) {
       <Loaded query={query}>
         {({ scores, students }) => (
           <>
-            {scores.length ? <ScorePlot title={t("teaching.classAverages")} scores={scores} /> : null}
+            {scores.length ? (
+              <ScorePlot title={t("teaching.classAverages")} scores={scores} />
+            ) : null}
             <Students students={students} />
           </>
         )}

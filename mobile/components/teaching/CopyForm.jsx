@@ -20,14 +20,23 @@ function startingValues({ title, opensAt, closesAt }) {
   const isOver = Date.parse(closesAt) <= serverNow();
   const weeks = isOver ? Math.ceil((serverNow() - Date.parse(opensAt)) / WEEK) : 0;
   const later = (iso) => new Date(Date.parse(iso) + weeks * WEEK).toISOString();
-  return { title, classIds: [], opensAt: later(opensAt), closesAt: later(closesAt), status: "draft" };
+  return {
+    title,
+    classIds: [],
+    opensAt: later(opensAt),
+    closesAt: later(closesAt),
+    status: "draft",
+  };
 }
 
 export function CopyForm({ exam }) {
   const { t } = useTranslation();
   const classes = useQuery(allClasses());
   const [initialValues] = useState(() => startingValues(exam));
-  const statuses = ["draft", "published"].map((value) => ({ value, label: t(`teaching.copyStatuses.${value}`) }));
+  const statuses = ["draft", "published"].map((value) => ({
+    value,
+    label: t(`teaching.copyStatuses.${value}`),
+  }));
   function open(copy) {
     tellDone(t("teaching.copied"));
     router.replace(`/portal/exams/${copy.id}`);
@@ -45,11 +54,25 @@ export function CopyForm({ exam }) {
           <Detail>{t("teaching.copyHint")}</Detail>
           <TextField name="title" label={t("builder.title")} maxLength={150} />
           <Loaded quiet query={classes} rows={1}>
-            {(rows) => <ChipsField name="classIds" label={t("builder.classes")} options={namedOptions(rows)} />}
+            {(rows) => (
+              <ChipsField
+                name="classIds"
+                label={t("builder.classes")}
+                options={namedOptions(rows)}
+              />
+            )}
           </Loaded>
           <DateTimeField name="opensAt" label={t("builder.opensAt")} />
-          <DateTimeField name="closesAt" label={t("builder.closesAt")} hint={t("builder.zoneHint", { zone: zoneLabel() })} />
-          <ExamClashes classIds={values.classIds} opensAt={values.opensAt} closesAt={values.closesAt} />
+          <DateTimeField
+            name="closesAt"
+            label={t("builder.closesAt")}
+            hint={t("builder.zoneHint", { zone: zoneLabel() })}
+          />
+          <ExamClashes
+            classIds={values.classIds}
+            opensAt={values.opensAt}
+            closesAt={values.closesAt}
+          />
           <ChipsField name="status" label={t("teaching.copyAs")} options={statuses} />
           <SubmitButton label={t("teaching.makeCopy")} />
         </Panel>

@@ -24,7 +24,9 @@ export function DayColumns({ dates, lessons, clock, isHomeroom }) {
   const Days = isGrid ? Row : Column;
   const days = dates
     .map((date) => ({ date, agenda: agendaFor(lessons, date) }))
-    .filter(({ date, agenda }) => agenda.length || dates.length === 1 || weekdayOf(date) !== SUNDAY);
+    .filter(
+      ({ date, agenda }) => agenda.length || dates.length === 1 || weekdayOf(date) !== SUNDAY,
+    );
 
   const changeButton = (lesson) =>
     !lesson.rollCalled && (role === "admin" || lesson.teacherId === id) ? (
@@ -33,7 +35,9 @@ export function DayColumns({ dates, lessons, clock, isHomeroom }) {
         look="outlined"
         icon={CalendarCog}
         label={t("common.edit")}
-        aria-label={t("teaching.changeNamed", { lesson: `${lessonName(lesson)}, ${lessonTime(lesson)}` })}
+        aria-label={t("teaching.changeNamed", {
+          lesson: `${lessonName(lesson)}, ${lessonTime(lesson)}`,
+        })}
         onPress={() => setChanging(lesson)}
         style={styles.change}
       />

@@ -39,7 +39,12 @@ export function ExamClashes({ classIds, opensAt, closesAt, examId }) {
     closesAt: useSettled(closesAt),
     examId,
   };
-  const enabled = Boolean(planned.classIds) && Date.parse(planned.opensAt) < Date.parse(planned.closesAt);
-  const { data } = useQuery({ ...examClashes(planned), enabled, placeholderData: keepPreviousData });
+  const enabled =
+    Boolean(planned.classIds) && Date.parse(planned.opensAt) < Date.parse(planned.closesAt);
+  const { data } = useQuery({
+    ...examClashes(planned),
+    enabled,
+    placeholderData: keepPreviousData,
+  });
   return enabled && data ? <ClashNotices {...data} /> : null;
 }

@@ -5,7 +5,15 @@ import { isMoved } from "../../../rules/lessons.js";
 import { directory } from "../../services/api/school";
 import { changeLesson } from "../../services/api/teaching";
 import { tellDone } from "../../services/feedback";
-import { ChipsField, DateField, Form, namedOptions, SelectField, SubmitButton, TextField } from "../form";
+import {
+  ChipsField,
+  DateField,
+  Form,
+  namedOptions,
+  SelectField,
+  SubmitButton,
+  TextField,
+} from "../form";
 import { Button, Dialog } from "../kit";
 import { TimeFields } from "./TimeFields";
 import { lessonName, lessonTime } from "./wording";
@@ -15,7 +23,12 @@ const PLANS = ["kept", "moved", "cancelled"];
 function valuesOf(lesson) {
   const { date, start, end, cancelled, substituteId, note } = lesson;
   const held = isMoved(lesson) ? "moved" : "kept";
-  return { plan: cancelled ? "cancelled" : held, movedTo: { date, start, end }, substituteId, note };
+  return {
+    plan: cancelled ? "cancelled" : held,
+    movedTo: { date, start, end },
+    substituteId,
+    note,
+  };
 }
 
 const toBody = ({ plan, movedTo, ...rest }) => ({

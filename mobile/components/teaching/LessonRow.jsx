@@ -13,7 +13,10 @@ function badgesOf(lesson, t) {
   if (movedAway) return [["warn", t("teaching.movedTo", at(lesson.date, lesson.start))]];
   return [
     holiday && ["bad", t("teaching.holiday", { name: holiday })],
-    isMoved(lesson) && ["warn", t("teaching.movedFrom", at(lesson.plannedDate, lesson.plannedStart))],
+    isMoved(lesson) && [
+      "warn",
+      t("teaching.movedFrom", at(lesson.plannedDate, lesson.plannedStart)),
+    ],
     substituteName && ["warn", t("teaching.substituteIs", { name: substituteName })],
     rollCalled && ["good", t("teaching.rollCalled")],
   ].filter(Boolean);
@@ -30,17 +33,27 @@ export function LessonRow({ lesson, clock, dated, action, narrow, isHomeroom }) 
   const { movedAway, plannedDate, plannedStart, plannedEnd } = lesson;
   const shown = movedAway ? { date: plannedDate, start: plannedStart, end: plannedEnd } : lesson;
   const isOff = lesson.cancelled || movedAway;
-  const isUnderWay = shown.date === clock.today && shown.start <= clock.time && clock.time < shown.end;
-  const mayCall = isHomeroom || role === "admin" || [lesson.teacherId, lesson.substituteId].includes(id);
+  const isUnderWay =
+    shown.date === clock.today && shown.start <= clock.time && clock.time < shown.end;
+  const mayCall =
+    isHomeroom || role === "admin" || [lesson.teacherId, lesson.substituteId].includes(id);
   const opens = mayCall && !isOff && lesson.date <= clock.today;
   const badges = badgesOf({ ...lesson, rollCalled: lesson.rollCalled && !isStudent }, t);
   if (isUnderWay && !isOff && !lesson.holiday) badges.unshift(["info", t("teaching.now")]);
-  else if (opens && !lesson.rollCalled && !lesson.holiday && `${lesson.date} ${lesson.start}` <= `${clock.today} ${clock.time}`)
+  else if (
+    opens &&
+    !lesson.rollCalled &&
+    !lesson.holiday &&
+    `${lesson.date} ${lesson.start}` <= `${clock.today} ${clock.time}`
+  )
     badges.push(["quiet", t("teaching.uncalled")]);
   const Main = opens ? Tap : Column;
   return (
     <Row top gap="none" style={[styles.frame, narrow && styles.stacked, isOff && styles.off]}>
-      <Main style={[styles.main, !narrow && styles.beside]} {...(opens && { href: rollCallHref(lesson) })}>
+      <Main
+        style={[styles.main, !narrow && styles.beside]}
+        {...(opens && { href: rollCallHref(lesson) })}
+      >
         <Detail bold tone="info">
           {dated ? `${shortDay(shown.date)}, ${timesOf(shown)}` : timesOf(shown)}
         </Detail>

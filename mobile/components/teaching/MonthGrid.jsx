@@ -56,7 +56,14 @@ export function MonthGrid({ dates, examsOn, chosen, onChoose }) {
   return (
     <View style={styles.month}>
       {Object.keys(WEEKDAY_NAMES).map((weekday) => (
-        <Detail key={weekday} bold center tone="info" numberOfLines={1} style={[styles.cell, styles.head]}>
+        <Detail
+          key={weekday}
+          bold
+          center
+          tone="info"
+          numberOfLines={1}
+          style={[styles.cell, styles.head]}
+        >
           {t(`teaching.weekdays.${weekday}`).slice(0, 3)}
         </Detail>
       ))}
@@ -81,7 +88,12 @@ const styles = StyleSheet.create({
   // A hair under a seventh, so that rounding cannot wrap Sunday.
   cell: { width: "14.28%" },
   head: { paddingVertical: space.xs, backgroundColor: color.navyTint },
-  day: { minHeight: size.header, padding: space.xs, borderWidth: size.line / 2, borderColor: color.rule },
+  day: {
+    minHeight: size.header,
+    padding: space.xs,
+    borderWidth: size.line / 2,
+    borderColor: color.rule,
+  },
   warned: { backgroundColor: tone.warn.ground },
   today: { backgroundColor: color.navy, paddingHorizontal: space.xs },
   title: { fontSize: textSize.xs, color: color.ink },

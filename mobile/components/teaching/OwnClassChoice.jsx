@@ -20,12 +20,17 @@ export function OwnClassChoice({ suits = () => true, children }) {
       {(classes) => {
         const chosen = classes.find(({ id }) => id === chosenId) ?? classes[0];
         if (!chosen)
-          return <Empty message={t("teaching.noOwnClasses")} hint={t("teaching.noOwnClassesHint")} />;
+          return (
+            <Empty message={t("teaching.noOwnClasses")} hint={t("teaching.noOwnClassesHint")} />
+          );
         return (
           <>
             <Select
               label={t("common.class")}
-              options={classes.map((classGroup) => ({ value: classGroup.id, label: labelOf(classGroup) }))}
+              options={classes.map((classGroup) => ({
+                value: classGroup.id,
+                label: labelOf(classGroup),
+              }))}
               value={chosen.id}
               onChange={setChosenId}
             />

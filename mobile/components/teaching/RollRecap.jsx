@@ -35,7 +35,8 @@ function RecapTable({ recap, path, filters, subtitle }) {
   const title = `${t("teaching.recap")} ${recap.className}`;
   const count = t("teaching.rollCount", { count: recap.lessonCount });
   const download = useWrite(
-    async () => saveFile(await fetchBytes(`${path}/xlsx`, filters), `${title} ${filters.month}.xlsx`),
+    async () =>
+      saveFile(await fetchBytes(`${path}/xlsx`, filters), `${title} ${filters.month}.xlsx`),
     { refreshes: false },
   );
   function print() {
@@ -51,7 +52,14 @@ function RecapTable({ recap, path, filters, subtitle }) {
       <Detail>{joined(count, filters.unit === "day" && t("teaching.dayRule"))}</Detail>
       <ButtonRow>
         <Button small look="outlined" icon={Printer} label={t("common.print")} onPress={print} />
-        <Button small look="outlined" icon={Download} label={t("common.download")} busy={download.isPending} onPress={download.mutate} />
+        <Button
+          small
+          look="outlined"
+          icon={Download}
+          label={t("common.download")}
+          busy={download.isPending}
+          onPress={download.mutate}
+        />
       </ButtonRow>
       <Table label={title} columns={columns} rows={recap.students} />
     </>
@@ -77,7 +85,11 @@ export function RollRecap({ classGroup }) {
         value={subjectId ?? null}
         onChange={(id) => narrow({ subjectId: id ?? undefined })}
       />
-      <Stepper label={monthName} isLast={month === thisMonth} onStep={(step) => narrow({ month: addMonths(month, step) })} />
+      <Stepper
+        label={monthName}
+        isLast={month === thisMonth}
+        onStep={(step) => narrow({ month: addMonths(month, step) })}
+      />
       <Chips
         label={t("teaching.unit")}
         options={RECAP_UNITS.map((value) => ({ value, label: t(`teaching.units.${value}`) }))}

@@ -12,11 +12,18 @@ export const RollRow = memo(function RollRow({ student, number, mark, onMark, sp
   const wordFor = (name) => t(`teaching.headings.${name}`);
   const tone = MARK_TONES[mark ?? "present"];
   return (
-    <Row gap="xs" role="group" aria-label={student.name} style={[styles.row, mark && { backgroundColor: tones[tone].ground }]}>
+    <Row
+      gap="xs"
+      role="group"
+      aria-label={student.name}
+      style={[styles.row, mark && { backgroundColor: tones[tone].ground }]}
+    >
       <Column grow gap="none">
         <Body>{`${number}. ${student.name}`}</Body>
         {student.earlierMark && !mark ? (
-          <Detail tone="warn">{t("teaching.earlier", { mark: wordFor(student.earlierMark) })}</Detail>
+          <Detail tone="warn">
+            {t("teaching.earlier", { mark: wordFor(student.earlierMark) })}
+          </Detail>
         ) : null}
         {mark && !spelledOut ? (
           <Detail bold tone={tone}>
@@ -31,7 +38,10 @@ export const RollRow = memo(function RollRow({ student, number, mark, onMark, sp
           aria-checked={name === mark}
           aria-label={`${student.name}: ${wordFor(name)}`}
           onPress={() => onMark(student.id, name === mark ? null : name)}
-          style={[styles.toggle, name === mark && { backgroundColor: tones[tone].text, borderColor: tones[tone].text }]}
+          style={[
+            styles.toggle,
+            name === mark && { backgroundColor: tones[tone].text, borderColor: tones[tone].text },
+          ]}
         >
           <Detail bold tone={name === mark ? "light" : "info"}>
             {spelledOut ? wordFor(name) : wordFor(name)[0]}

@@ -15,7 +15,13 @@ const LABEL_WIDTH = 52;
 const yOf = (score) => MARGIN.top + ((100 - score) / 100) * (HEIGHT - MARGIN.top - MARGIN.bottom);
 
 const Label = (text) => (
-  <Text fontFamily={font.body} fontSize={textSize.xs} fill={color.muted} textAnchor="middle" {...text} />
+  <Text
+    fontFamily={font.body}
+    fontSize={textSize.xs}
+    fill={color.muted}
+    textAnchor="middle"
+    {...text}
+  />
 );
 
 function Plot({ scores, width }) {
@@ -43,7 +49,12 @@ function Plot({ scores, width }) {
           <Circle cx={xOf(index)} cy={yOf(score)} r={space.xs} fill={color.navy} />
           {index % labelEvery === Math.floor(labelEvery / 2) ? (
             <>
-              <Label x={xOf(index)} y={yOf(score) - space.sm} fill={color.navy} fontFamily={font.bold}>
+              <Label
+                x={xOf(index)}
+                y={yOf(score) - space.sm}
+                fill={color.navy}
+                fontFamily={font.bold}
+              >
                 {formatNumber(score)}
               </Label>
               <Label x={xOf(index)} y={HEIGHT - space.xs}>

@@ -8,7 +8,14 @@ import { Form, namedOptions, SelectField, SubmitButton } from "../form";
 import { Button, ButtonRow, Dialog, Row } from "../kit";
 import { TimeFields } from "./TimeFields";
 
-const BLANK = { classId: null, subjectId: null, teacherId: null, weekday: 1, start: "07:00", end: "07:40" };
+const BLANK = {
+  classId: null,
+  subjectId: null,
+  teacherId: null,
+  weekday: 1,
+  start: "07:00",
+  end: "07:40",
+};
 
 /** Edits `slot` if it has an id. Otherwise it holds what is already known of a new one. */
 export function SlotDialog({ slot, onClose, onDelete }) {
@@ -25,10 +32,23 @@ export function SlotDialog({ slot, onClose, onDelete }) {
         onSubmit={(body) => saveSlot(slot.id, body)}
         onSaved={onClose}
       >
-        <SelectField name="subjectId" label={t("common.subject")} options={namedOptions(subjects.data)} />
-        <SelectField name="teacherId" label={t("teaching.teacher")} options={namedOptions(teachers.data)} />
+        <SelectField
+          name="subjectId"
+          label={t("common.subject")}
+          options={namedOptions(subjects.data)}
+        />
+        <SelectField
+          name="teacherId"
+          label={t("teaching.teacher")}
+          options={namedOptions(teachers.data)}
+        />
         <Row top>
-          <SelectField grow name="classId" label={t("common.class")} options={namedOptions(classes.data)} />
+          <SelectField
+            grow
+            name="classId"
+            label={t("common.class")}
+            options={namedOptions(classes.data)}
+          />
           <SelectField grow name="weekday" label={t("teaching.day")} options={days} />
         </Row>
         <TimeFields />

@@ -1,7 +1,18 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatDate, formatNumber } from "../../services/formats";
-import { Avatar, Badge, Button, Column, Detail, Details, Heading, ListRow, Panel, Row } from "../kit";
+import {
+  Avatar,
+  Badge,
+  Button,
+  Column,
+  Detail,
+  Details,
+  Heading,
+  ListRow,
+  Panel,
+  Row,
+} from "../kit";
 import { PostsByAuthor } from "../timeline/PostsByAuthor";
 import { ExamStateBadge } from "./ExamStateBadge";
 import { ScorePlot } from "./ScorePlot";
@@ -17,7 +28,12 @@ function FirstFew({ items, renderRow, empty }) {
     <Column gap="sm">
       {items.length ? items.slice(0, count).map(renderRow) : <Detail>{empty}</Detail>}
       {items.length > count ? (
-        <Button small look="outlined" label={t("common.loadMore")} onPress={() => setCount(count * 3)} />
+        <Button
+          small
+          look="outlined"
+          label={t("common.loadMore")}
+          onPress={() => setCount(count * 3)}
+        />
       ) : null}
     </Column>
   );
@@ -35,7 +51,11 @@ function ExamRecord({ exam }) {
         <>
           <ExamStateBadge state={exam.state} />
           {exam.violationKinds.map(({ kind, count }) => (
-            <Badge key={kind} tone="bad" label={`${t(`teaching.violationKinds.${kind}`)} ×${count}`} />
+            <Badge
+              key={kind}
+              tone="bad"
+              label={`${t(`teaching.violationKinds.${kind}`)} ×${count}`}
+            />
           ))}
         </>
       }
@@ -66,7 +86,10 @@ export function StudentActivity({ student }) {
       </Row>
       <Details
         rows={[
-          ...["average", "sat", "missed", "violations"].map((name) => [t(`teaching.${name}`), formatNumber(student[name])]),
+          ...["average", "sat", "missed", "violations"].map((name) => [
+            t(`teaching.${name}`),
+            formatNumber(student[name]),
+          ]),
           [t("teaching.headings.rate"), formatNumber(student.roll.rate)],
         ]}
       />

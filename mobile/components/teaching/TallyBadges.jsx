@@ -9,6 +9,10 @@ export function TallyBadges({ tally, marks = ROLL_COLUMNS }) {
   return marks
     .filter((mark) => tally[mark])
     .map((mark) => (
-      <Badge key={mark} tone={MARK_TONES[mark]} label={`${t(`teaching.headings.${mark}`)} ${tally[mark]}`} />
+      <Badge
+        key={mark}
+        tone={MARK_TONES[mark]}
+        label={`${t(`teaching.headings.${mark}`)} ${tally[mark]}`}
+      />
     ));
 }

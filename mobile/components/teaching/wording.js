@@ -1,6 +1,12 @@
 import { inSchoolTime } from "../../services/formats";
 
-export const MARK_TONES = { present: "good", izin: "info", sakit: "info", alpa: "bad", late: "warn" };
+export const MARK_TONES = {
+  present: "good",
+  izin: "info",
+  sakit: "info",
+  alpa: "bad",
+  late: "warn",
+};
 
 export const joined = (...parts) => parts.filter(Boolean).join(" · ");
 

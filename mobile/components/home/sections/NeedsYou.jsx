@@ -33,11 +33,23 @@ function tasksOf({ locked, running, toMark, toPublish, rollCalls }, t) {
   const [latest] = rollCalls;
   return [
     ...locked.map(({ studentNames: names, ...exam }) => ({
-      ...about(exam, "monitor", Lock, t("teaching.lockedCount", { count: names.length }), someOf(names)),
+      ...about(
+        exam,
+        "monitor",
+        Lock,
+        t("teaching.lockedCount", { count: names.length }),
+        someOf(names),
+      ),
       tint: color.red,
     })),
     ...running.map((exam) =>
-      about(exam, "monitor", Radio, t("teaching.examRunning"), t("teaching.progress", { replace: exam })),
+      about(
+        exam,
+        "monitor",
+        Radio,
+        t("teaching.examRunning"),
+        t("teaching.progress", { replace: exam }),
+      ),
     ),
     latest && {
       href: rollCalls.length === 1 ? rollCallHref(latest) : "/portal/roll-calls",
@@ -45,7 +57,9 @@ function tasksOf({ locked, running, toMark, toPublish, rollCalls }, t) {
       heading: t("teaching.uncalledCount", { count: rollCalls.length }),
       detail: [lessonName(latest), lessonTime(latest)],
     },
-    ...toMark.map((exam) => about(exam, "marking", PenLine, t("teaching.toMark", { count: exam.count }))),
+    ...toMark.map((exam) =>
+      about(exam, "marking", PenLine, t("teaching.toMark", { count: exam.count })),
+    ),
     ...toPublish.map((exam) =>
       about(exam, "gradebook", Send, t("teaching.toPublish", { count: exam.count })),
     ),

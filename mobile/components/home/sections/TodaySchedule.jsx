@@ -18,7 +18,8 @@ function Schedule({ lessons, clock }) {
   const { t } = useTranslation();
   const agenda = agendaFor(lessons, clock.today);
   const ahead = lessons.filter(
-    (lesson) => isChanged(lesson) && lesson.date > clock.today && lesson.plannedDate !== clock.today,
+    (lesson) =>
+      isChanged(lesson) && lesson.date > clock.today && lesson.plannedDate !== clock.today,
   );
   return (
     <>

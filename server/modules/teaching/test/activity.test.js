@@ -45,7 +45,7 @@ test("Home lists running exams, locked students, essays to mark and grades to pu
     locked: [],
     toPublish: [{ id: quiz.id, count: 2 }],
   });
-  await teacher.post(`/exams/${quiz.id}/grades`, {});
+  await teacher.post("/grades", { examId: quiz.id });
   expect((await teacher.get("/teaching/to-do")).toPublish).toEqual([]);
 });
 
@@ -78,7 +78,7 @@ test("activity gathers exams, violations, roll calls and scores, and an absence 
   });
 
   expect(await otherTeacher.get(path)).toMatchObject({ average: null, scores: [] });
-  await teacher.post(`/exams/${quiz.id}/grades`, {});
+  await teacher.post("/grades", { examId: quiz.id });
   expect(await otherTeacher.get(path)).toMatchObject({ average: 50, scores: [{ title: "Kuis" }] });
 });
 

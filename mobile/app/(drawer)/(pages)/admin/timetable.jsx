@@ -41,9 +41,19 @@ export default function TimetableEditor() {
       full
       title={t("teaching.timetable")}
       actions={[
-        hasGrid && { label: t("common.print"), icon: Printer, onPress: () => printSlots(query.data, owner, t) },
+        hasGrid && {
+          label: t("common.print"),
+          icon: Printer,
+          onPress: () => printSlots(query.data, owner, t),
+        },
       ]}
-      footer={<Button icon={Plus} label={t("teaching.addSlot")} onPress={() => setOpened({ ...owner?.filter })} />}
+      footer={
+        <Button
+          icon={Plus}
+          label={t("teaching.addSlot")}
+          onPress={() => setOpened({ ...owner?.filter })}
+        />
+      }
     >
       <OwnerSelect owners={owners} value={owner?.value} onChange={setOwnerId} />
       <Loaded query={query}>
@@ -60,7 +70,9 @@ export default function TimetableEditor() {
           <Button key={link.href} small look="outlined" {...link} label={t(link.label)} />
         ))}
       </ButtonRow>
-      {opened ? <SlotDialog slot={opened} onClose={() => setOpened(null)} onDelete={askToDelete} /> : null}
+      {opened ? (
+        <SlotDialog slot={opened} onClose={() => setOpened(null)} onDelete={askToDelete} />
+      ) : null}
     </Screen>
   );
 }

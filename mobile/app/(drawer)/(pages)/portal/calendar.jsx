@@ -18,11 +18,16 @@ export default function ExamCalendar() {
   const [day, setDay] = useState(null);
   const classes = useQuery(allClasses());
   const dates = datesOfMonth(month);
-  const query = useQuery(examCalendar({ from: dates[0], to: dates.at(-1), classId: classId ?? undefined }));
+  const query = useQuery(
+    examCalendar({ from: dates[0], to: dates.at(-1), classId: classId ?? undefined }),
+  );
   const exams = query.data?.items ?? [];
   // An exam that stays open for days is marked where it opens and where it is due.
   const examsOn = (date) =>
-    exams.filter(({ opensAt, dueDate }) => dueDate === date || dateOf(Date.parse(opensAt), schoolZone()) === date);
+    exams.filter(
+      ({ opensAt, dueDate }) =>
+        dueDate === date || dateOf(Date.parse(opensAt), schoolZone()) === date,
+    );
   function turn(step) {
     setMonth(addMonths(month, step));
     setDay(null);
@@ -48,7 +53,12 @@ export default function ExamCalendar() {
             {day ? (
               <Row between wrap>
                 <Heading>{formatDay(day)}</Heading>
-                <Button small look="outlined" label={t("teaching.wholeMonth")} onPress={() => setDay(null)} />
+                <Button
+                  small
+                  look="outlined"
+                  label={t("teaching.wholeMonth")}
+                  onPress={() => setDay(null)}
+                />
               </Row>
             ) : null}
           </>

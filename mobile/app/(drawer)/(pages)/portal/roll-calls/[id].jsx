@@ -2,7 +2,17 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ROLL_MARKS } from "../../../../../../rules/lessons.js";
 import { tallyOf } from "../../../../../../rules/rollRecap.js";
-import { Button, Column, Detail, Empty, Heading, Loaded, Notice, Row, Screen } from "../../../../../components/kit";
+import {
+  Button,
+  Column,
+  Detail,
+  Empty,
+  Heading,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+} from "../../../../../components/kit";
 import { RollRow } from "../../../../../components/teaching/RollRow";
 import { TallyBadges } from "../../../../../components/teaching/TallyBadges";
 import { joined, lessonName, lessonTime } from "../../../../../components/teaching/wording";
@@ -34,7 +44,9 @@ export default function RollCall() {
           <>
             <Column gap="xs">
               <Heading>{lessonName(lesson)}</Heading>
-              <Detail>{joined(lessonTime(lesson), lesson.rollCalled && t("teaching.rollCalled"))}</Detail>
+              <Detail>
+                {joined(lessonTime(lesson), lesson.rollCalled && t("teaching.rollCalled"))}
+              </Detail>
               <Detail>{t("teaching.rollHint")}</Detail>
               {isWide ? null : (
                 <Detail bold tone="info">

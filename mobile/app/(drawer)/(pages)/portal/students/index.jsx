@@ -9,7 +9,9 @@ export default function Students() {
   const { t } = useTranslation();
   return (
     <Screen full title={t("teaching.activity")}>
-      <OwnClassChoice suits={isFollowedNow}>{({ id }) => <ClassActivity classId={id} />}</OwnClassChoice>
+      <OwnClassChoice suits={isFollowedNow}>
+        {({ id }) => <ClassActivity classId={id} />}
+      </OwnClassChoice>
     </Screen>
   );
 }
