@@ -64,7 +64,8 @@ test("a teacher goes from Home to a roll call, the recap and a student's activit
   await page.sees("The roll call is saved");
 
   await page.goto("/portal/roll-calls");
-  await page.sees("Roll called");
+  await page.button("Previous").click();
+  await page.button(/7A · Matematika.*Roll called/).waitFor();
   await page.portray("roll-calls");
   await page.button("Roll call recap").click();
   await page.sees("Alya Permata");

@@ -44,32 +44,35 @@ export function DayColumns({ dates, lessons, clock, isHomeroom }) {
     ) : null;
 
   return (
-    <Days style={isGrid && styles.grid} gap={isGrid ? "sm" : "md"}>
-      {days.map(({ date, agenda }) => (
-        <Column key={date} gap="sm" grow={isGrid}>
-          <Heading
-            role="heading"
-            aria-level={2}
-            tone={date === clock.today ? "light" : "info"}
-            style={[styles.band, date === clock.today && styles.today]}
-          >
-            {inSchoolTime(date).format(isGrid ? "ddd D MMM" : "dddd, D MMM")}
-          </Heading>
-          {agenda.map((lesson) => (
-            <LessonRow
-              key={lesson.id}
-              lesson={lesson}
-              clock={clock}
-              narrow={isGrid}
-              isHomeroom={isHomeroom}
-              action={changeButton(lesson)}
-            />
-          ))}
-          {agenda.length ? null : <Detail>{t("teaching.noLessons")}</Detail>}
-        </Column>
-      ))}
+    <>
+      {" "}
+      <Days style={isGrid && styles.grid} gap={isGrid ? "sm" : "md"}>
+        {days.map(({ date, agenda }) => (
+          <Column key={date} gap="sm" grow={isGrid}>
+            <Heading
+              role="heading"
+              aria-level={2}
+              tone={date === clock.today ? "light" : "info"}
+              style={[styles.band, date === clock.today && styles.today]}
+            >
+              {inSchoolTime(date).format(isGrid ? "ddd D MMM" : "dddd, D MMM")}
+            </Heading>
+            {agenda.map((lesson) => (
+              <LessonRow
+                key={lesson.id}
+                lesson={lesson}
+                clock={clock}
+                narrow={isGrid}
+                isHomeroom={isHomeroom}
+                action={changeButton(lesson)}
+              />
+            ))}
+            {agenda.length ? null : <Detail>{t("teaching.noLessons")}</Detail>}
+          </Column>
+        ))}
+      </Days>
       {changing ? <LessonChangeDialog lesson={changing} onClose={() => setChanging(null)} /> : null}
-    </Days>
+    </>
   );
 }
 
