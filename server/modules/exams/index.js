@@ -3,6 +3,7 @@ export { keepNewest } from "./attempts/answerWriter.js";
 export { refreshDeadlines } from "./attempts/deadlines.js";
 export { finishAttempts } from "./attempts/finishing.js";
 export { lockAttempts, readAnswers } from "./attempts/rows.js";
+export { createAttempt } from "./attempts/starting.js";
 export { announceExam, createExam } from "./authoring.js";
 export { markExamRevised, readPaper, readQuestions } from "./papers.js";
 export { attemptProgress, authoredQuestion, staffExam, staffExamInFull } from "./replies.js";
