@@ -12,9 +12,8 @@ function violationMoment(t, violation, onForgive) {
   return {
     ...violation,
     tone: counts ? "bad" : "quiet",
-    title: t(`monitor.kinds.${kind}`),
+    title: t(cause ? `violations.causes.${cause}` : `violations.kinds.${kind}`),
     detail: joined(
-      cause && t(`monitor.causes.${cause}`, { defaultValue: cause }),
       durationMs && formatLength(durationMs),
       !counts && t(forgivenAt ? "monitor.forgive.past" : "monitor.notCounted"),
     ),

@@ -1,5 +1,5 @@
 export default {
-  title: ["Pengawas dan peserta", "Proctors and students"],
+  title: ["Peserta dan pengawas", "Students and proctors"],
   proctors: ["Pengawas", "Proctors"],
   proctorsHint: [
     "Pengawas melihat token dan pantauan, dan dapat menolong siswa. Kunci, jawaban dan nilai tidak terlihat oleh mereka.",

@@ -47,11 +47,6 @@ export default {
   notCounted: ["tidak dihitung", "not counted"],
   log: ["Catatan tindakan", "Action log"],
   emptyLog: ["Belum ada tindakan", "Nothing has been done yet"],
-  kinds: {
-    left_app: ["Keluar dari ujian", "Left the exam"],
-    screenshot: ["Tangkapan layar", "Screenshot"],
-    multi_device: ["Perangkat kedua", "Second device"],
-  },
   token: {
     show: ["Tampilkan token selayar penuh", "Show the token full screen"],
     renew: ["Ganti token", "Renew the token"],

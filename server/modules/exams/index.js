@@ -3,7 +3,6 @@ export { keepNewest } from "./attempts/answerWriter.js";
 export { refreshDeadlines } from "./attempts/deadlines.js";
 export { finishAttempts } from "./attempts/finishing.js";
 export { lockAttempts, readAnswers } from "./attempts/rows.js";
-export { createAttempt } from "./attempts/starting.js";
 export { announceExam, createExam } from "./authoring.js";
 export { markExamRevised, readPaper, readQuestions } from "./papers.js";
 export { attemptProgress, authoredQuestion, staffExam, staffExamInFull } from "./replies.js";
@@ -17,3 +16,4 @@ export {
   SUPERVISORS,
 } from "./staff.js";
 export { DEMO_TOKEN } from "./demo.js";
+export { storeSittings } from "./demoSittings.js";

@@ -9,6 +9,7 @@ function readAttempts(db, examId) {
   const knocks = db
     .selectFrom("violations")
     .where("kind", "=", "multi_device")
+    .where("weight", "!=", "logged")
     .where("forgivenAt", "is", null);
   return selectProgress(db)
     .select([

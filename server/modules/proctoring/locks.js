@@ -12,10 +12,10 @@ const isStillLocked = (attempt, now) => attempt.state === "locked" && now < atte
 const UNLOCKED = { state: "in_progress", lockedAt: null };
 
 /** A fresh allowance. Past strikes stay in the total, but forgiving one now frees no new strike. */
-export async function clearStrikes(trx, attemptIds) {
+export async function clearStrikes(trx, attemptIds, now) {
   await trx
     .updateTable("attempts")
-    .set({ ...UNLOCKED, strikes: 0 })
+    .set({ ...UNLOCKED, strikes: 0, unlockedAt: now })
     .where(isAmong("id", attemptIds))
     .execute();
   await trx
@@ -35,6 +35,7 @@ export async function unlock(trx, exam, attempts, { body, now }) {
   await clearStrikes(
     trx,
     locked.map(({ id }) => id),
+    now,
   );
   await grantMinutes(trx, exam, grants, now);
   return locked.map((attempt, index) => touching(attempt, { minutes: grants[index].minutes }));

@@ -84,7 +84,7 @@ export async function reopen(trx, exam, attempt, { now }) {
     unmarkedEssays: 0,
   });
   await grantMinutes(trx, exam, [{ studentId: attempt.studentId, minutes }], now);
-  if (attempt.strikes >= exam.maxViolations) await clearStrikes(trx, [attempt.id]);
+  if (attempt.strikes >= exam.maxViolations) await clearStrikes(trx, [attempt.id], now);
   // The essays can change again, so their marks no longer hold.
   await trx
     .updateTable("answers")
