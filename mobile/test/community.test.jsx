@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { PushGateway } from "../services/pushGateway";
 import { useConnection } from "../services/socket";
 import { openApp, PASSCODE, signInAs, withRealSchool } from "./support/app";
@@ -11,6 +12,27 @@ const announce = (title, body = "Isi") =>
 const untilLive = () => waitFor(() => expect(useConnection.getState().isLive).toBe(true));
 const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function announceUntilHeard(title) {
+  const heard = jest.fn();
+  const stopHearing = PushGateway.onNotification(heard);
+  await announce(title);
+  await waitFor(() => expect(heard).toHaveBeenCalled());
+  stopHearing();
+}
+
+test("no notice shows on the exam runner's path, and one that came there shows afterwards", async () => {
+  await signInAs(school.student);
+  openApp("/me");
+  await untilLive();
+  await announce("Sebelum");
+  await screen.findByText("Announcement: Sebelum");
+  await act(async () => router.push("/attempts/00000000-0000-4000-8000-000000000000"));
+  await act(() => announceUntilHeard("Selama"));
+  expect(screen.queryByText(/^Announcement: /)).toBeNull();
+  await act(async () => router.back());
+  expect(await screen.findByText("Announcement: Selama")).toBeOnTheScreen();
+});
 
 test("a notice opens its announcement, and a toggle silences the next", async () => {
   await signInAs(school.staff);
@@ -24,11 +46,7 @@ test("a notice opens its announcement, and a toggle silences the next", async ()
 
   await press("button", "Back");
   await press("checkbox", "Announcements");
-  const heard = jest.fn();
-  const stopHearing = PushGateway.onNotification(heard);
-  await announce("Upacara");
-  await waitFor(() => expect(heard).toHaveBeenCalled());
-  stopHearing();
+  await announceUntilHeard("Upacara");
   await press("tab", "Home");
   await screen.findByText("Upacara");
   expect(screen.queryByText("Announcement: Upacara")).toBeNull();

@@ -16,7 +16,7 @@ function shortened(text) {
   return characters.length > SUMMARY_LENGTH ? `${kept}…` : kept;
 }
 
-/** Turns what an admin typed, as Markdown or HTML, into safe HTML and a plain summary. */
+/** Turns what an admin typed, as Markdown or HTML, into safe HTML and its first paragraph as plain text. */
 export async function renderBody(source) {
   const { default: markdownIt } = await import("markdown-it");
   const { default: sanitize } = await import("sanitize-html");
@@ -26,6 +26,9 @@ export async function renderBody(source) {
     "table",
   ]);
   const body = sanitize(markdown.render(source), SAFE_HTML).trim();
-  const words = body.replace(/<\/?(p|br|hr|h\d|li)\b[^>]*>/g, " ").replace(/<[^>]*>/g, "");
+  const blocks = body
+    .split(/<\/(?:p|h\d|li)>/)
+    .map((block) => block.replace(/<br \/>/g, " ").replace(/<[^>]*>/g, ""));
+  const words = blocks.find((block) => block.trim()) ?? "";
   return { source, body, summary: shortened(words.replace(/&\w+;/g, markdown.utils.unescapeAll)) };
 }

@@ -18,7 +18,7 @@ test("plain typing becomes paragraphs, lists and links", async () => {
     await renderBody("Nilai < 70 & **remedial**\nhttps://sekolah.example\n\n- satu"),
   ).toMatchObject({
     body: '<p>Nilai &lt; 70 &amp; <strong>remedial</strong><br />\n<a href="https://sekolah.example">https://sekolah.example</a></p>\n<ul>\n<li>satu</li>\n</ul>',
-    summary: "Nilai < 70 & remedial https://sekolah.example satu",
+    summary: "Nilai < 70 & remedial https://sekolah.example",
   });
 });
 
