@@ -21,7 +21,8 @@ const piece = z.object({
   width: number,
   above: number,
   below: number,
-  shapes: z.array(z.array(number)),
+  // Checking every number again for every student would cost more than the rest of the reply.
+  shapes: z.unknown(),
 });
 
 /** A shape is `[index in outlines, scaleX, scaleY, x, y]`, so a paper holds each glyph once. */

@@ -64,6 +64,19 @@ export function headingIn(cells, nextCells = []) {
   return { columns: settled(columns), spansTwoRows };
 }
 
+/** A heading row but for the question's own column, which is missing or has some other name. */
+export function lacksQuestionColumn(cells) {
+  const roles = cells.map((cell) => roleOf(cell).role);
+  const count = (...wanted) => roles.filter((role) => wanted.includes(role)).length;
+  return (
+    !count("text") &&
+    count("option") > 1 &&
+    count("key", "answer") > 0 &&
+    !cells.some((cell) => /^\d/.test(cell)) &&
+    !/kunci|answer/i.test(cells[0])
+  );
+}
+
 /** For rows pasted without their heading: a number perhaps, the question, options, then a key letter. */
 export function columnsByPosition(rows) {
   const keyAt = (cells) => cells.findLastIndex((cell) => /^[a-e]$/i.test(cell));

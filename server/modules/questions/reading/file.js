@@ -2,7 +2,7 @@
 import { openFile } from "../../../platform/files/open.js";
 import { refuseFile } from "../../../platform/files/refusals.js";
 import { splitIntoRows } from "../../../platform/files/sheets.js";
-import { columnsByPosition, headingIn } from "./columns.js";
+import { columnsByPosition, headingIn, lacksQuestionColumn } from "./columns.js";
 import { finishDrafts } from "./finish.js";
 import { isGift, readGift } from "./gift.js";
 import { readGrid } from "./grid.js";
@@ -21,6 +21,11 @@ const SKIPPED_SHOWN = 200;
 const cellsOf = ({ rows }) => rows.map(({ cells }) => cells);
 const hasHeading = (rows) => rows.some((cells, at) => headingIn(cells, rows[at + 1]));
 
+function requireQuestionColumn(rows) {
+  if (!hasHeading(rows) && rows.slice(0, 10).some(lacksQuestionColumn))
+    throw refuse.noQuestionColumn();
+}
+
 function readProse(text, reading, shelf) {
   if (text.split("\n", MAX_LINES + 1).length > MAX_LINES) throw refuse.tooManyQuestions();
   if (isGift(text)) readGift(text, reading, shelf);
@@ -29,6 +34,7 @@ function readProse(text, reading, shelf) {
 
 function readText(text, reading, shelf) {
   const opening = cellsOf(splitIntoRows(text.slice(0, HEADING_SEARCH_LENGTH))).slice(0, 30);
+  requireQuestionColumn(opening);
   const columns = hasHeading(opening) ? undefined : columnsByPosition(opening);
   if (!columns && !hasHeading(opening)) return readProse(text, reading, shelf);
   const table = splitIntoRows(text);
@@ -63,6 +69,7 @@ function readSheets(sheets, reading, shelf) {
   const hasTable = sheets.some(({ rows }) => hasHeading(rows));
   for (const { name, rows } of sheets.filter((sheet) => sheet.rows.length)) {
     const isKeys = /kunci|key/i.test(name) && reading.drafts.length > 0 && !hasHeading(rows);
+    if (!hasTable && !isKeys) requireQuestionColumn(rows);
     if (isKeys) readList(`Kunci jawaban\n${tableAsLines(rows)}`, reading);
     else if (hasTable && !hasHeading(rows)) reading.skipped.push(name);
     else readBlocks([{ rows }], reading, shelf);

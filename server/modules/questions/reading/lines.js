@@ -88,13 +88,21 @@ function withOptionsApart(line) {
   return hasOptions ? [line.slice(0, at).trim(), rest] : [line];
 }
 
+/** A paper in Arabic numbers its questions ١، ٢ and letters its options أ، ب، ج، د. */
+const withLatinLabels = (line) =>
+  line
+    .replace(/^[٠-٩]{1,3}(?= ?[.)])/, (digits) =>
+      [...digits].map((digit) => digit.charCodeAt(0) - "٠".charCodeAt(0)).join(""),
+    )
+    .replace(/^(?:[أابجد]|هـ?)(?= ?[.)])/, (letter) => "AABCDE"["أابجده".indexOf(letter[0])]);
+
 /** The filled lines of a text, each with its `type`, and `afterGap` if an empty line came before. */
 export function linesOf(text) {
   const lines = [];
   let afterGap = false;
   for (const raw of text.split("\n")) {
     // Word puts direction marks before the numbers of a line that holds Arabic.
-    const trimmed = raw.replace(/^[\s\u200E\u200F]+/, "").trimEnd();
+    const trimmed = withLatinLabels(raw.replace(/^[\s\u200E\u200F]+/, "").trimEnd());
     for (const line of trimmed ? withOptionsApart(trimmed) : [])
       lines.push({ text: line, afterGap, ...kindOf(line) });
     afterGap = !trimmed;

@@ -16,6 +16,7 @@ export const cleaned = (text) =>
   text
     // Latin accents only: normalising would also reorder the vowel marks of a verse.
     .replace(/[a-z][\u0300-\u036F]{1,3}/gi, (letter) => letter.normalize("NFC"))
+    .replace(/[\uFF01-\uFF5E]/g, (fullWidth) => fullWidth.normalize("NFKC"))
     .replace(INVISIBLE, "")
     .replace(SPACES, " ")
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, "\n");

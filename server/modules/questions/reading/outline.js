@@ -2,8 +2,9 @@
 import { looksLikeHeading } from "./lines.js";
 
 const ANSWER_TYPES = ["options", "key", "points", "explanation"];
-// No question has this many numbered statements, and the bound keeps reading linear.
+// No question has this many statements or lines of answers, and the bounds keep reading linear.
 const LOOK_AHEAD = 60;
+const LOOK_BACK = 100;
 
 /** Follows the numbers that count on from a line, and tells what comes after them. */
 function afterRun(lines, start) {
@@ -20,7 +21,7 @@ function afterRun(lines, start) {
 /** Whether a number belongs to a list within a question, a passage or the exam's rules. */
 function isInnerNumber(lines, index, { open, last, between, inner }) {
   const { number, style } = lines[index];
-  const nextQuestion = between.findLast(({ from }) => from)?.from ?? (last?.number ?? 0) + 1;
+  const nextQuestion = between.slice(-LOOK_BACK).findLast(({ from }) => from)?.from ?? (last?.number ?? 0) + 1;
   const countsOn = inner?.number === number - 1 && inner.style === style;
   if (!countsOn && number !== 1) return false;
   const after = afterRun(lines, index);
@@ -94,6 +95,7 @@ export function outlineOf(lines) {
   }
 
   lines.forEach((line, index) => {
+    if (state.open?.answers.length > LOOK_BACK) state.open = undefined;
     if (line.type === "section") isEssaySection = line.isEssay;
     const stem = line.rest ? [{ text: line.rest }] : [];
     if (line.type === "number" && isInnerNumber(lines, index, state)) {

@@ -8,6 +8,12 @@ export const refuse = defineRefusals({
     `The file has over ${EXAM_LIMITS.questions} questions. Split it into several files`,
     "file",
   ],
+  noQuestionColumn: [
+    400,
+    'Tabel ini punya kolom pilihan dan kunci, tetapi tidak ada kolom berjudul "Soal"',
+    'The table has columns for options and a key, but none headed "Question"',
+    "file",
+  ],
   noQuestions: [
     400,
     "Tidak ada soal yang ditemukan. Beri nomor pada soal (1., 2.) dan huruf pada pilihan (A., B.), atau beri tabel baris judul: Soal, A, B, C, D, Kunci",

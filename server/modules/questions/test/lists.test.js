@@ -5,6 +5,11 @@ import { outcomeOf, read } from "./outcome.js";
 
 test.each([
   [
+    "Arabic numbers and letters",
+    "١. مَا هٰذَا؟\nأ. قَلَمٌ\nب. كِتَابٌ\nKunci: Ｂ",
+    ["1. مَا هٰذَا؟ [قَلَمٌ|*كِتَابٌ]"],
+  ],
+  [
     "keys inline, in any wording",
     "1. Satu?\nA. x\nB. y\nJawaban: b\n2) Dua?\n(a) x\n(b) y\nkunci jawaban = A. x",
     ["1. Satu? [x|*y]", "2. Dua? [*x|y]"],

@@ -75,6 +75,7 @@ test.each([
   [413, "file_too_large", () => Buffer.alloc(IMPORT_MAX_BYTES + 1, "a")],
   [413, "too_many_questions", () => sumsInWord(501, [])],
   [400, "file_old_format", () => Buffer.from("d0cf11e0a1b11ae1", "hex")],
+  [400, "no_question_column", () => Buffer.from("No;Tanya;A;B;Kunci\n1;Satu?;x;y;A")],
   [400, "no_questions", () => Buffer.from("Nama;Kelas\nAyu;8A")],
 ])("refuses with %i %s", async (status, code, make) => {
   expect(await upload(make())).toMatchObject({ status, body: { code, field: "file" } });

@@ -31,11 +31,13 @@ function runOf(run) {
   );
   if (FUNCTIONS.test(text)) return `\\${text} `;
   const tex = escapedForTex(text.replace(/[\u2061-\u2064]/g, ""));
+  if (childrenOf(run, "rPr").some((style) => valueOf(style, "scr") === "double-struck"))
+    return `\\mathbb{${tex}}`;
   const isWords = childrenOf(run, "rPr").some(
     (style) => isOn(style, "nor") || valueOf(style, "sty") === "p",
   );
   // TeX ignores spaces, which would run the words of "5 cm" together.
-  const spaced = tex.replace(/(?<=[\da-z]) +(?=[a-z])/gi, "\\ ");
+  const spaced = tex.replace(/(?<=^|[\da-z]) +(?=[a-z])/gi, "\\ ");
   return isWords && /[a-z]/i.test(text) ? `\\mathrm{${spaced}}` : spaced;
 }
 
