@@ -92,7 +92,6 @@ export default {
   ],
   neverSat: ["Belum ada hasil", "No results yet"],
   voided: ["Dianulir", "Voided"],
-  levels: { easy: ["Mudah", "Easy"], medium: ["Sedang", "Medium"], hard: ["Sukar", "Hard"] },
   exportTitle: ["Cetak dan ekspor", "Print and export"],
   noneToExport: ["Ujian ini belum punya soal", "This exam has no questions yet"],
   authorsOnly: [

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { z } from "zod";
+import { levelOf } from "../../../rules/analysis/hints.js";
 import { id, timestamp } from "../../../rules/inputs/fields.js";
 import { TEACHING_ROLES } from "../../../rules/roles.js";
 import { contains, groupedBy, isAmong } from "../../platform/database/queries.js";
@@ -11,6 +12,7 @@ const earlierQuestion = authoredQuestion.extend({
   subjectName: z.string(),
   opensAt: timestamp,
   sitters: z.number(),
+  level: z.string().nullable(),
   facility: z.number().nullable().describe("The share of its points that students earned, 0 to 1"),
 });
 
@@ -75,11 +77,8 @@ async function withDifficulty(db, questions) {
       ?.find(({ choiceIndex }) => choiceIndex === question.correctIndex);
     const sitters = (isEssay ? tally?.marked : byExam.get(question.examId)?.[0].count) ?? 0;
     const earned = (isEssay ? tally?.awarded / question.points : tally?.count) || 0;
-    return {
-      ...question,
-      sitters,
-      facility: sitters && !question.voided ? earned / sitters : null,
-    };
+    const facility = sitters && !question.voided ? earned / sitters : null;
+    return { ...question, sitters, facility, level: facility === null ? null : levelOf(facility) };
   });
 }
 

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { difficultyOf } from "../../../../rules/difficulty.js";
 import { formatDate } from "../../../services/formats";
 import { Check } from "../../form";
 import { Badge, Button, Column, Detail, Panel, Row } from "../../kit";
@@ -9,12 +8,11 @@ import { KeyedQuestion } from "../KeyedQuestion";
 
 const TONES = { easy: "good", medium: "info", hard: "warn" };
 
-function Difficulty({ facility, sitters }) {
+function Difficulty({ facility, level, sitters }) {
   const { t } = useTranslation();
   if (facility === null) return <Badge tone="quiet" label={t("questions.neverSat")} />;
-  const level = difficultyOf(facility);
   const share = t("questions.facility", { percent: Math.round(facility * 100), count: sitters });
-  return <Badge tone={TONES[level]} label={`${t(`questions.levels.${level}`)} · ${share}`} />;
+  return <Badge tone={TONES[level]} label={`${t(`analysis.levels.${level}`)} · ${share}`} />;
 }
 
 export function EarlierQuestion({ question, isChosen, onChoose }) {

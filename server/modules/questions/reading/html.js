@@ -4,6 +4,7 @@ import { problemMark } from "./marks.js";
 
 const BLOCKS = ["p", "div", "li", "tr", "h1", "h2", "h3", "h4", "h5", "h6"];
 const LOST = { table: "table", math: "equation", svg: "shape", video: "object", audio: "object" };
+const LONGEST_SCRIPT = 200;
 const SCRIPTS = { sup: "^", sub: "_" };
 
 /** The words of the HTML that Moodle writes into GIFT. A leading <blockquote> is the passage. */
@@ -23,7 +24,7 @@ export function readHtml(source) {
     ontext: (words) => (text += words),
     onclosetag() {
       const { name, at } = open.pop() ?? {};
-      if (name === "sup" || name === "sub")
+      if (Object.hasOwn(SCRIPTS, name ?? "") && text.length - at <= LONGEST_SCRIPT)
         text = text.slice(0, at) + asScript(text.slice(at), SCRIPTS[name]);
       else if (name === "script" || name === "style") text = text.slice(0, at);
       else if (name === "blockquote" && at === 0) [passage, text] = [text, ""];

@@ -21,7 +21,8 @@ function afterRun(lines, start) {
 /** Whether a number belongs to a list within a question, a passage or the exam's rules. */
 function isInnerNumber(lines, index, { open, last, between, inner }) {
   const { number, style } = lines[index];
-  const nextQuestion = between.slice(-LOOK_BACK).findLast(({ from }) => from)?.from ?? (last?.number ?? 0) + 1;
+  const nextQuestion =
+    between.slice(-LOOK_BACK).findLast(({ from }) => from)?.from ?? (last?.number ?? 0) + 1;
   const countsOn = inner?.number === number - 1 && inner.style === style;
   if (!countsOn && number !== 1) return false;
   const after = afterRun(lines, index);
