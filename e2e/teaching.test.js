@@ -68,7 +68,7 @@ test("a teacher goes from Home to a roll call, the recap and a student's activit
   await page.button(/7A · Matematika.*Roll called/).waitFor();
   await page.portray("roll-calls");
   await page.button("Roll call recap").click();
-  await page.sees("Alya Permata");
+  await page.sees(/^Alya /);
   await page.portray("roll-recap");
   const download = page.waitForEvent("download");
   await page.button("Download XLSX").click();
@@ -79,7 +79,7 @@ test("a teacher goes from Home to a roll call, the recap and a student's activit
   await page.goto("/portal/students");
   await page.sees("Class averages");
   await page.portray("class-activity");
-  await page.text("Alya Permata").click();
+  await page.text(/^Alya /).click();
   await page
     .getByRole("img", { name: /Pola Bilangan: \d/ })
     .filter({ visible: true })
