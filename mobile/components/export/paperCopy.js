@@ -18,14 +18,15 @@ import { html, printReport, tableOf } from "../../services/reports";
 const ESSAY_LINES = 5;
 
 const styleOf = () => `
-  @font-face { font-family: Naskh; src: url("${Asset.fromModule(NotoNaskhArabic_400Regular).uri}"); }
+  @font-face { font-family: Naskh; font-display: swap; src: url("${Asset.fromModule(NotoNaskhArabic_400Regular).uri}"); }
   body { font-size: 11pt; line-height: 1.4; }
   [lang="ar"] { font: 16pt/1.9 Naskh, serif; }
   [dir] { white-space: pre-wrap; overflow-wrap: anywhere; min-height: 1em; }
   svg { max-width: 100%; overflow: visible; margin-top: 2pt; }
-  img { display: block; max-width: 100%; max-height: 65mm; margin: 3pt 0; }
-  .item { display: flex; gap: 6pt; margin-top: 3pt; }
+  img { vertical-align: top; max-width: 100%; max-height: 65mm; margin: 3pt 0; }
+  .item { display: flex; align-items: baseline; gap: 6pt; margin-top: 3pt; }
   .item > div { flex: 1; min-width: 0; }
+  .item .item > div { flex: initial; }
   .item .item img { max-height: 30mm; }
   .question { break-inside: avoid; margin-top: 10pt; }
   .passage { border: 1px solid; padding: 6pt; margin-top: 12pt; break-after: avoid; }
