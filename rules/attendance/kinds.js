@@ -19,4 +19,7 @@ export const CATEGORIES = {
   upcoming: { mark: "·", name: ["Belum tercatat", "Not yet"] },
 };
 
+/** The categories that a month's totals show. */
+export const COUNTED_CATEGORIES = ["on_time", "late", ...LEAVE_KINDS, "absent"];
+
 export const BOARD_STATES = ["in", "late", "not_yet", "on_leave", "out", "off"];

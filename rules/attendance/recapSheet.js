@@ -1,7 +1,5 @@
 import { say } from "../language.js";
-import { CATEGORIES, LEAVE_KINDS } from "./kinds.js";
-
-const COUNTED = ["on_time", "late", ...LEAVE_KINDS, "absent"];
+import { CATEGORIES, COUNTED_CATEGORIES } from "./kinds.js";
 
 const OTHER_TOTALS = {
   lateMin: ["Menit telat", "Late min."],
@@ -9,7 +7,7 @@ const OTHER_TOTALS = {
   underReview: ["Ditinjau", "In review"],
 };
 
-const TOTALS = [...COUNTED, ...Object.keys(OTHER_TOTALS)];
+const TOTALS = [...COUNTED_CATEGORIES, ...Object.keys(OTHER_TOTALS)];
 
 /** The recap as cells, so that the spreadsheet and the printed page cannot differ. */
 export function recapSheetOf({ dates, people }, language) {
@@ -20,7 +18,7 @@ export function recapSheetOf({ dates, people }, language) {
       say(["Nama", "Name"], language),
       "NIP",
       ...dates.map((date) => String(Number(date.slice(8)))),
-      ...COUNTED.map((category) => CATEGORIES[category].mark),
+      ...COUNTED_CATEGORIES.map((category) => CATEGORIES[category].mark),
       ...Object.values(OTHER_TOTALS).map((name) => say(name, language)),
     ],
     rows: people.map(({ name, employeeNumber, categories, totals }, index) => [

@@ -114,22 +114,28 @@ export function historyRoutes(route, { db }) {
     {
       summary: "A record with its evidence",
       allow,
-      reply: recordReply.extend({ name: z.string(), evidence: z.array(evidenceReply) }),
+      reply: recordReply.extend({
+        name: z.string(),
+        category: z.string(),
+        evidence: z.array(evidenceReply),
+      }),
     },
-    async ({ caller, params }) => {
-      const row = found(
-        await selectRecords(db)
-          .innerJoin("profiles", "profiles.id", "record.profileId")
-          .select("profiles.name")
-          .where("record.id", "=", params.id)
+    async ({ caller, params, now }) => {
+      const { profileId, date } = found(
+        await db
+          .selectFrom("attendanceRecords")
+          .selectAll()
+          .where("id", "=", params.id)
           .executeTakeFirst(),
       );
-      visibleProfileId(caller, row.profileId);
+      visibleProfileId(caller, profileId);
+      const { people } = await readLedger(db, { datesOf: () => [date], profileId, now });
+      const { name, days } = found(people[0]);
       const evidence = await selectEvidence(db)
-        .where("recordId", "=", row.id)
+        .where("recordId", "=", params.id)
         .orderBy("direction")
         .execute();
-      return { ...recordOf(row), evidence };
+      return { ...days[0].record, name, category: days[0].category, evidence };
     },
   );
 }

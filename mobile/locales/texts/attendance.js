@@ -1,0 +1,217 @@
+import { CATEGORIES } from "../../../rules/attendance/kinds.js";
+
+const categories = Object.fromEntries(
+  Object.entries(CATEGORIES).map(([category, { name }]) => [category, name]),
+);
+
+export default {
+  categories,
+  homeTitle: ["Presensi hari ini", "Today's attendance"],
+  check: { in: ["Presensi masuk", "Check in"], out: ["Presensi pulang", "Check out"] },
+  halves: { in: ["Masuk", "In"], out: ["Pulang", "Out"] },
+  already: {
+    in: ["Sudah presensi masuk {{time}}", "Already checked in {{time}}"],
+    out: ["Sudah presensi pulang {{time}}", "Already checked out {{time}}"],
+  },
+  startsAt: ["Masuk {{time}}", "Starts {{time}}"],
+  outFrom: ["pulang mulai {{time}}", "out from {{time}}"],
+  lateBy_one: ["Terlambat {{count}} menit", "Late by {{count}} minute"],
+  lateBy_other: ["Terlambat {{count}} menit", "Late by {{count}} minutes"],
+  lateMinutes: ["Menit terlambat", "Minutes late"],
+  reviews: {
+    flagged: ["Ditinjau", "In review"],
+    approved: ["Disetujui", "Approved"],
+    rejected: ["Ditolak", "Rejected"],
+  },
+  corrected: ["Dikoreksi", "Corrected"],
+  flags: {
+    face_mismatch: ["Wajah tidak cocok dengan foto acuan", "The face does not match the reference"],
+    no_single_face: ["Tidak ditemukan tepat satu wajah", "No single face was found"],
+    reused_photo: ["Foto ini pernah dipakai", "This photo was used before"],
+    mocked_location: ["Ponsel melaporkan lokasi palsu", "The phone reported a mocked location"],
+    shared_device: [
+      "Perangkat ini dipakai presensi oleh orang lain pada hari yang sama",
+      "Someone else used this device for attendance on the same day",
+    ],
+    printed_in_browser: [
+      "Kode cetak dipindai lewat peramban",
+      "A printed code was scanned in a browser",
+    ],
+    late_selfie: [
+      "Swafoto tiba lebih dari 3 menit setelah pemindaian",
+      "The selfie arrived more than 3 minutes after the scan",
+    ],
+    compare_by_eye: [
+      "Tidak menyetujui pencocokan otomatis, jadi admin yang membandingkan",
+      "Automatic matching was declined, so an admin compares by eye",
+    ],
+    unusable_reference: [
+      "Foto acuan tidak memuat tepat satu wajah dan perlu diganti",
+      "The reference shows no single face, and needs replacing",
+    ],
+    check_failed: ["Pencocokan wajah tidak dapat dijalankan", "The face check could not run"],
+  },
+  permissions: {
+    asking: ["Meminta izin kamera dan lokasi", "Asking for the camera and location"],
+    camera: {
+      title: ["Izin kamera diperlukan", "Camera access is needed"],
+      why: [
+        "Kamera dipakai untuk memindai kode QR dan mengambil swafoto. Tanpa kamera, presensi tidak dapat dilakukan.",
+        "The camera scans the QR code and takes your selfie. Attendance cannot go ahead without it.",
+      ],
+    },
+    location: {
+      title: ["Izin lokasi diperlukan", "Location access is needed"],
+      why: [
+        "Lokasi dibaca hanya saat presensi, untuk memastikan Anda berada di sekolah. Tanpa lokasi, presensi tidak dapat dilakukan.",
+        "Your location is read only while you check in or out, to confirm that you are at school. Attendance cannot go ahead without it.",
+      ],
+    },
+    openSettings: ["Buka Pengaturan", "Open Settings"],
+    browserTitle: ["Izinkan di peramban", "Allow it in your browser"],
+    browserSteps: [
+      "1. Ketuk ikon di kiri alamat situs.\n2. Buka Izin atau Setelan situs.\n3. Izinkan Kamera dan Lokasi.\n4. Muat ulang halaman ini.",
+      "1. Tap the icon left of the address.\n2. Open Permissions or Site settings.\n3. Allow Camera and Location.\n4. Reload this page.",
+    ],
+    needsHttps: [
+      "Peramban hanya memberi kamera dan lokasi kepada alamat https://. Mintalah alamat itu kepada operator sekolah.",
+      "A browser gives the camera and location only to an https:// address. Ask the school's operator for it.",
+    ],
+    reload: ["Muat ulang", "Reload"],
+  },
+  scanPrompt: ["Pindai kode QR presensi", "Scan the attendance code"],
+  otherCode: ["Itu bukan kode presensi", "That is not an attendance code"],
+  cameraFailed: [
+    "Kamera tidak dapat dibuka. Tutup aplikasi lain yang memakainya",
+    "The camera did not open. Close other apps that use it",
+  ],
+  seeking: ["Mencari lokasi Anda…", "Finding your location…"],
+  positionFound: ["Lokasi ditemukan (±{{accuracyM}} m)", "Location found (±{{accuracyM}} m)"],
+  noPosition: [
+    "Lokasi tidak ditemukan. Nyalakan GPS, lalu coba lagi",
+    "No location found. Turn on GPS and try again",
+  ],
+  faults: {
+    too_far: [
+      "Anda berjarak {{distanceM}} m. Batasnya {{radiusM}} m.",
+      "You are {{distanceM}} m away. The limit is {{radiusM}} m.",
+    ],
+    weak_signal: [
+      "Sinyal GPS lemah (±{{accuracyM}} m). Pindah ke tempat terbuka dan aktifkan lokasi akurat.",
+      "The GPS signal is weak (±{{accuracyM}} m). Step outside and turn on precise location.",
+    ],
+  },
+  checking: ["Memeriksa kode…", "Checking the code…"],
+  selfiePrompt: ["Wajah di dalam oval", "Your face in the oval"],
+  scannedAt: ["Dipindai pukul {{time}} di {{place}}", "Scanned at {{time}}, {{place}}"],
+  takePhoto: ["Ambil foto", "Take the photo"],
+  noFace: ["Wajah tidak terdeteksi, ulangi", "Face not detected, retake"],
+  photoFailed: ["Foto gagal diambil. Coba lagi", "The photo was not taken. Try again"],
+  sending: ["Mengirim swafoto…", "Sending your selfie…"],
+  recorded: ["Tercatat {{time}}", "Recorded {{time}}"],
+  done: ["Selesai", "Done"],
+  notSent: ["Belum terkirim", "Not sent yet"],
+  notRecorded: ["Tidak tercatat", "Not recorded"],
+  photoKept: [
+    "Foto tersimpan di perangkat ini. Kirim hari ini juga, dan waktu Anda tetap {{time}}.",
+    "The photo is kept on this device. Send it today, and your time stays {{time}}.",
+  ],
+  unsent: ["Swafoto pukul {{time}} belum terkirim", "Your selfie from {{time}} is not sent yet"],
+  send: ["Kirim", "Send"],
+  scanAgain: ["Pindai ulang", "Scan again"],
+  discardMessage: [
+    "Foto ini dibuang, dan yang tercatat adalah waktu pindaian baru.",
+    "This photo is discarded, and the new scan's time will count.",
+  ],
+  faceData: ["Data wajah saya", "My face data"],
+  consent: {
+    title: ["Pencocokan wajah", "Face matching"],
+    kept: [
+      "Setiap presensi menyimpan swafoto, waktu dan lokasi Anda di server sekolah. Hanya Anda dan admin yang dapat melihatnya. Swafoto dihapus setelah {{days}} hari, kecuali yang sedang ditinjau dan foto acuan, yaitu swafoto pertama Anda.",
+      "Each check-in keeps your selfie, time and location on the school's server. Only you and the admins can see them. Selfies are deleted after {{days}} days, except those under review and your reference, which is your first selfie.",
+    ],
+    choice: [
+      "Jika Anda setuju, server membuat pola wajah dari foto acuan dan mencocokkannya otomatis. Jika tidak, pola tidak dibuat dan admin membandingkan foto secara langsung. Pilihan ini dapat diubah kapan saja.",
+      "If you agree, the server makes a face template from the reference and compares automatically. If you decline, no template is made and an admin compares by eye. You can change your answer at any time.",
+    ],
+    agree: ["Setuju", "I agree"],
+    decline: ["Tidak setuju", "I decline"],
+    agreed: ["Anda menyetujui pencocokan otomatis", "You have agreed to automatic matching"],
+    declined: ["Anda tidak menyetujui pencocokan otomatis", "You have declined automatic matching"],
+  },
+  selfie: ["Swafoto", "Selfie"],
+  reference: ["Foto acuan", "Reference"],
+  referenceStates: {
+    none: ["Belum ada swafoto", "No selfie yet"],
+    unconfirmed: ["Belum dikonfirmasi", "Not confirmed yet"],
+    confirmed: ["Dikonfirmasi", "Confirmed"],
+  },
+  noPhoto: ["Tidak ada foto tersimpan", "No photo kept"],
+  location: ["Lokasi", "Location"],
+  distance: ["Jarak", "Distance"],
+  distanceValue: [
+    "{{distanceM}} m (GPS ±{{accuracyM}} m)",
+    "{{distanceM}} m (GPS ±{{accuracyM}} m)",
+  ],
+  adminNote: ["Catatan admin", "Admin's note"],
+  history: ["Riwayat presensi", "Attendance history"],
+  allStaff: ["Semua pegawai", "All staff"],
+  emptyMonth: ["Tidak ada presensi pada bulan ini", "No attendance in this month"],
+  requests: ["Pengajuan", "Requests"],
+  requestsHint: [
+    "Izin, sakit, cuti, dinas luar, pulang awal, koreksi",
+    "Leave, sickness, duty, early leave, corrections",
+  ],
+  newRequest: ["Pengajuan baru", "New request"],
+  noRequests: ["Belum ada pengajuan", "No requests yet"],
+  requestSent: ["Pengajuan terkirim ke admin", "Your request is with the admin"],
+  requestFor: ["Untuk", "For"],
+  myself: ["Saya sendiri", "Myself"],
+  askCorrection: ["Ajukan koreksi", "Ask for a correction"],
+  pending: ["Menunggu", "Waiting"],
+  withdraw: ["Tarik kembali", "Withdraw"],
+  withdrawQuestion: ["Tarik pengajuan ini?", "Withdraw this request?"],
+  kind: ["Jenis", "Kind"],
+  kinds: {
+    izin: categories.izin,
+    sakit: categories.sakit,
+    cuti: categories.cuti,
+    dinas_luar: categories.dinas_luar,
+    early_leave: ["Pulang awal", "Early leave"],
+    correction: ["Koreksi", "Correction"],
+  },
+  kindHints: {
+    izin: ["Tidak hadir karena keperluan pribadi", "Izin: away for a personal matter"],
+    sakit: ["Lampirkan surat dokter jika ada", "Sakit: attach a doctor's note if you have one"],
+    cuti: ["Cuti tahunan, melahirkan dan lainnya", "Cuti: annual, maternity or other leave"],
+    dinas_luar: ["Bertugas di luar sekolah", "Dinas luar: working away from school"],
+    early_leave: ["Presensi pulang sebelum waktunya", "To check out before the usual time"],
+    correction: [
+      "Ponsel mati, lupa presensi, atau presensi ditolak",
+      "For a dead phone, a forgotten check-out or a rejected record",
+    ],
+  },
+  firstDay: ["Mulai tanggal", "First day"],
+  lastDay: ["Sampai tanggal", "Last day"],
+  whatToCorrect: ["Yang dikoreksi", "What to correct"],
+  checkInTime: ["Jam masuk", "Check-in time"],
+  checkOutTime: ["Jam pulang", "Check-out time"],
+  photo: ["Foto bukti", "Supporting photo"],
+  photoHint: ["Tidak wajib", "Optional"],
+  display: {
+    prompt: [
+      "Buka Presensi di portal, lalu pindai kode ini",
+      "Open Attendance in the portal and scan this code",
+    ],
+    code: ["Kode QR presensi", "Attendance QR code"],
+    offline: ["Luring – kode ini tetap berlaku", "Offline – this code is still valid"],
+    noCodes: [
+      "Tidak tersambung ke server. Kode muncul lagi begitu tersambung",
+      "No connection to the server. The code returns when it does",
+    ],
+    revoked: [
+      "Tautan layar ini tidak berlaku. Mintalah yang baru kepada admin",
+      "This display link is not valid. Ask an admin for a new one",
+    ],
+  },
+};

@@ -1,0 +1,2 @@
+/** On a phone the camera reads codes by itself. */
+export const prepareQrReader = async () => true;
