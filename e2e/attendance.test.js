@@ -55,6 +55,19 @@ async function takePhoto(phone, photo) {
   await phone.button("Take the photo").click();
 }
 
+/** Moves the server's clock and the page's on. Coming back into view then makes the page ask again. */
+function passTime(page, ms) {
+  school.clock.advance(ms);
+  return page.evaluate((passed) => {
+    const before = performance.now.bind(performance);
+    performance.now = () => before() + passed;
+    for (const value of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  }, ms);
+}
+
 const recordOf = async (person) => (await person.get("/attendance/today")).record;
 
 test("Acceptance 6: Check-in on time, and Acceptance 8: Double check-in", async () => {
@@ -146,14 +159,12 @@ test("the display moves on to a valid code with the network down, and stops when
   const display = await visit(school, {
     path: displayPath,
     viewport: LAPTOP,
-    prepare: (context) => context.clock.install(),
   });
   const drawing = async () => (await codeOn(display)).innerHTML();
   const before = await drawing();
   await display.portray("display");
   await display.context().setOffline(true);
-  school.clock.advance(5 * MINUTE);
-  await display.clock.fastForward(5 * MINUTE);
+  await passTime(display, 5 * MINUTE);
   await display.sees("Luring – kode ini tetap berlaku");
   expect(await drawing()).not.toBe(before);
 
@@ -164,6 +175,6 @@ test("the display moves on to a valid code with the network down, and stops when
 
   await school.admin.delete(`/attendance/locations/${gate.id}/display`);
   await display.context().setOffline(false);
-  await display.clock.fastForward(MINUTE);
+  await passTime(display, MINUTE);
   await display.sees(/Tautan layar ini tidak berlaku/);
 });

@@ -116,7 +116,11 @@ test("an admin works through the queue and the references, then prints and downl
   await page.sees("The face does not match the reference");
   await page.getByRole("img", { name: "Reference" }).first().waitFor();
   await page.portray("reviews");
-  await page.button("Reject").first().click();
+  const { items } = await demo.admin.get("/attendance/reviews");
+  await page
+    .button("Reject")
+    .nth(items.findIndex(({ flags }) => flags.includes("face_mismatch")))
+    .click();
   await page.field("Reason").fill("Bukan wajah yang bersangkutan");
   await page.getByRole("dialog").getByRole("button", { name: "Reject" }).click();
   await expect.poll(() => page.button("Approve").count()).toBe(1);

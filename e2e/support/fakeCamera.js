@@ -1,5 +1,7 @@
 /** Runs in the page: each camera becomes a canvas that shows the latest picture given for it. */
 function installCameras() {
+  // A new tab starts blank, where there are no cameras.
+  if (!navigator.mediaDevices) return;
   const pictures = {};
   window.showToCamera = async (facing, url) => {
     const picture = Object.assign(new Image(), { src: url });

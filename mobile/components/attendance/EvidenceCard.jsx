@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { decideEvidence } from "../../services/api/attendanceAdmin";
 import { formatDateTime } from "../../services/formats";
 import { useProfile } from "../../stores/session";
-import { Details, Notice, Panel, Row } from "../kit";
+import { Detail, Details, Notice, Panel, Row } from "../kit";
 import { ReviewBadge } from "./DayBadges";
 import { Decision } from "./Decision";
 import { Selfie } from "./Selfie";
@@ -18,10 +18,14 @@ export function EvidenceCard({ evidence, title }) {
       {flags.map((flag) => (
         <Notice key={flag} tone="warn" message={t(`attendance.flags.${flag}`)} />
       ))}
-      <Row top style={styles.photos}>
-        <Selfie selfieKey={evidence.selfieKey} caption={t("attendance.selfie")} />
-        <Selfie selfieKey={evidence.referenceKey} caption={t("attendance.reference")} />
-      </Row>
+      {evidence.selfieKey ? (
+        <Row top style={styles.photos}>
+          <Selfie selfieKey={evidence.selfieKey} caption={t("attendance.selfie")} />
+          <Selfie selfieKey={evidence.referenceKey} caption={t("attendance.reference")} />
+        </Row>
+      ) : (
+        <Detail>{t("attendance.noPhoto")}</Detail>
+      )}
       <Details
         rows={[
           [t(`attendance.halves.${direction}`), formatDateTime(evidence.scannedAt)],
