@@ -56,11 +56,11 @@ export function GateDisplay({ displayKey }) {
             </Heading>
           ) : null}
           {code ? (
-            <View role="img" aria-label={t("attendance.display.code")}>
-              <Suspense fallback={spinner}>
+            <Suspense fallback={spinner}>
+              <View role="img" aria-label={t("attendance.display.code")}>
                 <QrCode value={code} size={side - 2 * space.sm} quietZone={side / 12} />
-              </Suspense>
-            </View>
+              </View>
+            </Suspense>
           ) : (
             !trouble && spinner
           )}

@@ -5,7 +5,7 @@ import { html, printReport, signaturesOf, tableOf } from "../reports";
 
 const STYLE = `
   table { font-size: 6.5pt; }
-  th, td { padding: 2pt 1pt; text-align: center; border-width: 1px; }
+  th, td { padding: 2pt 1pt; text-align: center; border-width: 1px; min-width: 3mm; }
   td:nth-child(2) { text-align: left; min-width: 28mm; }
   tbody tr:last-child { font-weight: bold; }
   .legend { font-size: 8pt; }`;
