@@ -95,9 +95,15 @@ test("32 essays take one number and one key each, and a failed save loses no mar
 
 test("a key is corrected after a preview, logged, and a remedial follows in one step", async () => {
   const exam = await publishExam(school, { questions: [CHOICE, CAPITAL], passMark: 70 });
-  await sitExam(school.student, exam, ["4", "Bandung"]);
+  const attempt = await sitExam(school.student, exam, ["4", "Bandung"]);
+  const answers = [{ questionId: exam.questions[0].id, choiceIndex: 0, seq: 9 }];
+  await school.student.put(`/attempts/${attempt.id}/answers`, { answers });
   await teacher.post("/grades", { examId: exam.id });
   const page = await openAsTeacher(`/portal/exams/${exam.id}/gradebook`);
+  await page.sees("Late answers from 1 student are not counted");
+  await page.button("Alya Ramadhani").click();
+  await page.sees("Alya Ramadhani · Score 100");
+  await page.goBack();
   await page.button("Correct keys").click();
   await page.radio(/Serang/).click();
   await page.sees("100 → 50");

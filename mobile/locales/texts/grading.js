@@ -31,6 +31,15 @@ export default {
   everyone_other: ["Semua ({{count}} siswa)", "Everyone ({{count}} students)"],
   essaysToMark_one: ["{{count}} jawaban uraian belum dinilai", "{{count}} essay to mark"],
   essaysToMark_other: ["{{count}} jawaban uraian belum dinilai", "{{count}} essays to mark"],
+  lateAnswers_one: [
+    "Jawaban terlambat dari {{count}} siswa belum dihitung",
+    "Late answers from {{count}} student are not counted",
+  ],
+  lateAnswers_other: [
+    "Jawaban terlambat dari {{count}} siswa belum dihitung",
+    "Late answers from {{count}} students are not counted",
+  ],
+  seeLateAnswers: ["Periksa", "Check them"],
   kinds: {
     paper: ["Tes tertulis", "On paper"],
     practical: ["Praktik", "Practical"],

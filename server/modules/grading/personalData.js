@@ -1,5 +1,8 @@
 import { selectGrades } from "./gradeRows.js";
 
+const attemptIdsOf = (db, personId) =>
+  db.selectFrom("attempts").select("id").where("studentId", "=", personId);
+
 export async function exportFor(db, personId) {
   const grades = await selectGrades(db)
     .where("grades.studentId", "=", personId)
@@ -12,6 +15,12 @@ export async function exportFor(db, personId) {
       score,
       publishedAt: new Date(publishedAt).toISOString(),
     })),
+    essayMarks: await db
+      .selectFrom("answers")
+      .select(["attemptId", "questionId", "awardedPoints", "comment"])
+      .where("attemptId", "in", attemptIdsOf(db, personId))
+      .where((eb) => eb.or([eb("awardedPoints", "is not", null), eb("comment", "is not", null)]))
+      .execute(),
     enteredScores: await db
       .selectFrom("assessmentScores")
       .innerJoin("assessments", "assessments.id", "assessmentId")
@@ -22,14 +31,12 @@ export async function exportFor(db, personId) {
   };
 }
 
+/** Scores stay with the anonymised profile, so that past averages stand. A comment may name someone. */
 export async function erase(trx, personId) {
-  await trx.deleteFrom("grades").where("studentId", "=", personId).execute();
-  await trx.deleteFrom("assessmentScores").where("studentId", "=", personId).execute();
-  const attemptIds = trx.selectFrom("attempts").select("id").where("studentId", "=", personId);
   await trx
     .updateTable("answers")
     .set({ comment: null })
-    .where("attemptId", "in", attemptIds)
+    .where("attemptId", "in", attemptIdsOf(trx, personId))
     .execute();
   return [];
 }

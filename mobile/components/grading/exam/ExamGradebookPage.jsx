@@ -15,6 +15,7 @@ import { PublishingButton } from "../Publishing";
 import { QueryPage } from "../QueryPage";
 import { UnsentNotice } from "../UnsentNotice";
 import { ExamTools } from "./ExamTools";
+import { LateAnswersNotice } from "./LateAnswersNotice";
 
 const STATUS_TONES = { published: "good", unmarked: "warn", absent: "bad" };
 const POLL_MS = 15_000;
@@ -69,6 +70,7 @@ function ExamGradebook({ book, query, frame }) {
       {toMark ? (
         <Notice tone="warn" message={t("grading.essaysToMark", { count: toMark })} />
       ) : null}
+      <LateAnswersNotice examId={book.id} />
       <ExamTools book={book} rows={rows} />
       <Row wrap between>
         <ClassChips rows={book.rows} value={classId} onChange={setClassId} />
