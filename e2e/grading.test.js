@@ -127,7 +127,7 @@ test("in the demo, practical marks join a gradebook whose sheet and print match 
   const demo = await startServer({ mode: "demo", live: true });
   onTestFinished(() => demo.close());
   const page = await visit(demo, { as: "Teacher", viewport: LAPTOP, path: "/portal/gradebook" });
-  await page.getByRole("table").waitFor();
+  await page.field("Class and subject").selectOption("8A · Matematika");
   await page.button("Paper or practical marks").click();
   await page.field("Title").fill("Praktik Mengukur");
   await page.portray("assessment-new");

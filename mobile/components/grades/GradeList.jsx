@@ -39,8 +39,8 @@ export function GradeList() {
   const { t } = useTranslation();
   const query = useQuery(ownGrades());
   const [subject, setSubject] = useState(null);
-  const { refetch } = query;
-  useLive({ events: { notice: ({ kind }) => kind === "grade" && refetch() }, refetch });
+  // A notice already reads the list again. This covers one that was missed.
+  useLive({ events: {}, refetch: query.refetch });
 
   const grades = useMemo(() => [...(query.data ?? [])].sort(bySubjectThenLatest), [query.data]);
   const subjects = [...new Set(grades.map(({ subjectName }) => subjectName))];
