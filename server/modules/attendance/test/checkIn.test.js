@@ -201,7 +201,9 @@ test("a mocked location, a reused photo and a shared device are each flagged by 
 });
 
 test("the board hears of a check-in, and only an admin may watch it", async () => {
-  const [watcher, outsider] = await Promise.all([admin, school.teacher].map(school.listen));
+  const [watcher, outsider] = await Promise.all(
+    [admin, school.teacher].map((person) => school.listen(person)),
+  );
   expect(
     await Promise.all(
       [watcher, outsider].map((socket) => socket.emitWithAck("watch", "attendance")),
