@@ -21,8 +21,7 @@ const readPaperGrades = (db, studentIds, from) =>
     .execute();
 
 /** Returns a function from a student to their `exams`, `rolls` and `scores` of the last `query.days`. */
-async function readActivity(db, request, studentIds) {
-  const { timeZone } = await readSchool(db);
+async function readActivity(db, request, studentIds, timeZone) {
   const to = dateOf(request.now, timeZone);
   const from = addDays(to, -request.query.days);
   const since = instantOf(from, "00:00", timeZone);
@@ -38,59 +37,57 @@ async function readActivity(db, request, studentIds) {
 
   return (studentId) => {
     const exams = examsOf.get(studentId) ?? [];
-    const scored = exams
-      .filter(({ score }) => score !== null)
-      .map((exam) => ({ ...exam, date: dateOf(exam.opensAt, timeZone) }))
-      .reverse();
-    const scores = [...scored, ...(paperOf.get(studentId) ?? [])];
-    return {
-      exams,
-      rolls: entriesOf.get(studentId) ?? [],
-      scores: scores.sort((a, b) => a.date.localeCompare(b.date)),
-    };
+    const scores = [
+      ...exams.map(({ exam, score }) => ({ id: exam.id, work: exam, score })),
+      ...(paperOf.get(studentId) ?? []).map((work) => ({ id: work.id, work, score: work.score })),
+    ].filter(({ score }) => score !== null);
+    return { exams, rolls: entriesOf.get(studentId) ?? [], scores };
   };
+}
+
+/** One point for each piece of work, oldest first: the average of its `scores`. */
+function plotOf(scores, timeZone) {
+  const instantOfWork = ({ opensAt, date }) => opensAt ?? instantOf(date, "00:00", timeZone);
+  return [...groupedBy(scores, "id").values()]
+    .map((earned) => ({ ...earned[0].work, score: averageOf(earned.map(({ score }) => score)) }))
+    .sort((a, b) => instantOfWork(a) - instantOfWork(b))
+    .map((work) => ({ ...work, date: dateOf(instantOfWork(work), timeZone) }));
 }
 
 function summaryOf({ exams, rolls, scores }) {
   const inState = (...states) => exams.filter(({ state }) => states.includes(state));
+  const [sitting] = [...inState("locked"), ...inState("in_progress")];
   return {
     sat: inState("submitted", "graded").length,
     missed: inState("missed").length,
-    sitting: inState("locked")[0] ?? inState("in_progress")[0] ?? null,
+    sitting: sitting ? { title: sitting.exam.title, state: sitting.state } : null,
     violations: exams.reduce((sum, { violations }) => sum + violations, 0),
     average: averageOf(scores.map(({ score }) => score)),
     roll: tallyOf(rolls),
   };
 }
 
-/** The class's average in each piece of work, oldest first. */
-function classAverages(activities) {
-  const works = groupedBy(
-    activities.flatMap(({ scores }) => scores),
-    "id",
-  );
-  return [...works.values()]
-    .map((scores) => ({ ...scores[0], score: averageOf(scores.map(({ score }) => score)) }))
-    .sort((a, b) => a.date.localeCompare(b.date));
-}
-
 export async function readClassActivity(db, request) {
   const classGroup = await followedClass(db, request.caller, request.params.id);
   const enrolled = await enrolledAt(db, [classGroup.id], request.now).select("studentId").execute();
   const studentIds = enrolled.map(({ studentId }) => studentId);
-  const activityOf = await readActivity(db, request, studentIds);
+  const { timeZone } = await readSchool(db);
+  const activityOf = await readActivity(db, request, studentIds, timeZone);
   const students = (await readStudents(db, studentIds)).map((student) => ({
     ...student,
     ...activityOf(student.id),
   }));
   return {
     className: classGroup.name,
-    scores: classAverages(students),
+    scores: plotOf(
+      students.flatMap(({ scores }) => scores),
+      timeZone,
+    ),
     students: students.map((student) => ({ ...student, ...summaryOf(student) })),
   };
 }
 
-async function withViolationKinds(db, exams) {
+async function describeExams(db, exams) {
   const attemptIds = exams.filter(({ violations }) => violations).map(({ attemptId }) => attemptId);
   const rows = await db
     .selectFrom("violations")
@@ -102,7 +99,13 @@ async function withViolationKinds(db, exams) {
     .orderBy("kind")
     .execute();
   const kindsOf = groupedBy(rows, "attemptId");
-  return exams.map((exam) => ({ ...exam, violationKinds: kindsOf.get(exam.attemptId) ?? [] }));
+  return exams.map(({ exam, window, ...record }) => ({
+    ...exam,
+    ...window,
+    ...record,
+    isOwn: exam.duty !== null,
+    violationKinds: kindsOf.get(record.attemptId) ?? [],
+  }));
 }
 
 export async function readStudentActivity(db, request) {
@@ -114,7 +117,8 @@ export async function readStudentActivity(db, request) {
       .executeTakeFirst(),
   );
   const classGroup = await followedClass(db, request.caller, student.classId);
-  const activity = (await readActivity(db, request, [student.id]))(student.id);
+  const { timeZone } = await readSchool(db);
+  const activity = (await readActivity(db, request, [student.id], timeZone))(student.id);
   const marked = activity.rolls.filter(({ mark }) => mark !== "present").reverse();
   const subjectIds = marked.map(({ lesson }) => lesson.subjectId);
   const subjects = await namesIn(db, "subjects", subjectIds);
@@ -122,8 +126,8 @@ export async function readStudentActivity(db, request) {
     ...student,
     ...summaryOf(activity),
     className: classGroup.name,
-    scores: activity.scores,
-    exams: await withViolationKinds(db, activity.exams),
+    scores: plotOf(activity.scores, timeZone),
+    exams: await describeExams(db, activity.exams),
     rollMarks: marked.map(({ lesson, mark }) => ({
       ...lesson,
       mark,

@@ -1,18 +1,25 @@
+import { sql } from "kysely";
 import { listStateAt, windowFor } from "../../../rules/examAccess.js";
 import { groupedBy, isAmong } from "../../platform/database/queries.js";
 import { wasEnrolled } from "./rollHistory.js";
+
+// Not a join, or SQLite would start from every exam of the school in that time.
+const closesAfter = (instant) =>
+  sql`(select e."closesAt" from exams e where e.id = "examId") > ${instant}`;
 
 async function readOwnRows(db, studentIds, since) {
   const theirs = async (table, columns) => {
     const rows = await db
       .selectFrom(table)
-      .innerJoin("exams", "exams.id", "examId")
-      .select(["examId", "studentId", ...columns.map((column) => `${table}.${column}`)])
+      .select(["examId", "studentId", ...columns])
       .where(isAmong("studentId", studentIds))
-      .where("exams.closesAt", ">", since)
+      .where(closesAfter(since))
       .execute();
-    const byPair = new Map(rows.map((row) => [`${row.examId} ${row.studentId}`, row]));
-    return { examIds: rows.map(({ examId }) => examId), at: (pair) => byPair.get(pair) };
+    const byStudent = groupedBy(rows, "studentId");
+    return {
+      examIds: [...groupedBy(rows, "examId").keys()],
+      of: (studentId) => new Map(byStudent.get(studentId)?.map((row) => [row.examId, row])),
+    };
   };
   return {
     attempts: await theirs("attempts", ["id", "state", "deadline", "violations", "score"]),
@@ -39,14 +46,13 @@ function recordOf(exam, { attempt, exception, grade }, now) {
   const window = windowFor(exam, exception);
   const listState = listStateAt({ window, attempt, hasGrade: Boolean(grade) }, now);
   return {
-    ...exam,
-    ...window,
+    exam,
+    window,
     attemptId: attempt?.id,
     state: attempt && listState === "open" ? attempt.state : listState,
     violations: attempt?.violations ?? 0,
     // Until it is published, a score is its authors' alone.
     score: grade?.score ?? (exam.duty === "author" ? (attempt?.score ?? null) : null),
-    isOwn: exam.duty !== null,
   };
 }
 
@@ -56,10 +62,9 @@ export async function readExamHistory(db, { caller, now }, enrolments, since) {
   const { attempts, exceptions, grades } = await readOwnRows(db, [...enrolmentsOf.keys()], since);
   const settings = await db
     .selectFrom("examClasses")
-    .innerJoin("exams", "exams.id", "examId")
     .select(["examId", "classId"])
     .where(isAmong("classId", [...groupedBy(enrolments, "classId").keys()]))
-    .where("closesAt", ">", since)
+    .where(closesAfter(since))
     .execute();
   const classesOf = groupedBy(settings, "examId");
   const exams = await readExams(db, caller, [
@@ -76,14 +81,15 @@ export async function readExamHistory(db, { caller, now }, enrolments, since) {
           wasEnrolled(enrolment, Math.min(now, exam.closesAt)) &&
           classesOf.get(exam.id)?.some(({ classId }) => classId === enrolment.classId),
       );
-  const recordsOf = (studentId) =>
-    exams.flatMap((exam) => {
-      const pair = `${exam.id} ${studentId}`;
-      const [attempt, exception, grade] = [attempts, exceptions, grades].map(({ at }) => at(pair));
+  function recordsOf(studentId) {
+    const ownRows = [attempts, exceptions, grades].map((rows) => rows.of(studentId));
+    return exams.flatMap((exam) => {
+      const [attempt, exception, grade] = ownRows.map((rows) => rows.get(exam.id));
       const isListed = exception?.listing
         ? exception.listing === "added"
         : wasInClass(exam, studentId);
       return attempt || isListed ? [recordOf(exam, { attempt, exception, grade }, now)] : [];
     });
+  }
   return new Map([...enrolmentsOf.keys()].map((studentId) => [studentId, recordsOf(studentId)]));
 }

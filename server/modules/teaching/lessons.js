@@ -13,24 +13,21 @@ const inOrder = (a, b) =>
  */
 export async function readLessons(db, { from, to, classId, teacherId }, timeZone) {
   const owner = classId ? { classId } : teacherId && { teacherId };
+  const parts = owner?.teacherId ? { teacherId, substituteId: teacherId } : owner;
   const slots = await selectSlots(db)
     .$if(Boolean(owner), (query) => query.where((eb) => eb.and(owner)))
     .execute();
-  const slotIds = slots.map(({ id }) => id);
-  const parts = owner?.teacherId ? { teacherId, substituteId: teacherId } : owner;
-  const stored = await db
-    .selectFrom("lessons")
-    .selectAll()
-    .where((eb) => eb.or([eb.between("date", from, to), eb.between("plannedDate", from, to)]))
-    // A stored lesson hides its slot's, even if the slot has since gone to another class or teacher.
-    .$if(Boolean(owner), (query) =>
-      query.where((eb) => eb.or([eb.or(parts), isAmong("slotId", slotIds)])),
-    )
+  const planned = lessonsOfSlots(slots, from, to, timeZone);
+  const stored = db.selectFrom("lessons").selectAll();
+  const held = await stored
+    .where((eb) => eb.between("date", from, to))
+    .$if(Boolean(owner), (query) => query.where((eb) => eb.or(parts)))
     .execute();
+  // A stored lesson hides the planned one even if it has moved away, or was another class's or teacher's.
+  const plannedIds = planned.map(({ id }) => id);
+  const replacing = await stored.where(isAmong("id", plannedIds)).execute();
 
-  const lessons = new Map(
-    [...lessonsOfSlots(slots, from, to, timeZone), ...stored].map((lesson) => [lesson.id, lesson]),
-  );
+  const lessons = new Map([...planned, ...held, ...replacing].map((lesson) => [lesson.id, lesson]));
   const isAskedFor = (lesson) =>
     !owner || Object.entries(parts).some(([column, id]) => lesson[column] === id);
   return [...lessons.values()].filter(isAskedFor).sort(inOrder);

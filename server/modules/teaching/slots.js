@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { hasStarted, isMoved, plannedLessons } from "../../../rules/lessons.js";
-import { addDays, dateOf, instantOf } from "../../../rules/schoolTime.js";
-import { findClashes, mondayOf } from "../../../rules/timetable.js";
+import { addDays, dateOf, instantOf, weekdayOf } from "../../../rules/schoolTime.js";
+import { findClashes, mondayOf, timesOverlap } from "../../../rules/timetable.js";
 import { groupedBy, insertAll, isAmong } from "../../platform/database/queries.js";
 import { requireRows } from "../../platform/database/references.js";
 import { found } from "../../platform/refusals.js";
@@ -45,22 +45,25 @@ async function requireBookable(trx, slots, replacedId) {
   await requireNoClash(trx, findClashes(others, slots));
 }
 
-/** A new timetable fills its whole first week, unless the class already has a history that week. */
+/** A new timetable fills its whole first week, but never on top of lessons that the class has had. */
+function firstDateOf(slot, heldThisWeek, today) {
+  const isOnTop = (lesson) => lesson.date === today && timesOverlap(lesson, slot);
+  if (slot.weekday === weekdayOf(today) && heldThisWeek.some(isOnTop)) return addDays(today, 1);
+  return heldThisWeek.some(({ date }) => date < today) ? today : mondayOf(today);
+}
+
 async function rowsFor(trx, slots, now) {
   const today = dateOf(now, (await readSchool(trx)).timeZone);
-  const monday = mondayOf(today);
   const held = await trx
     .selectFrom("lessons")
-    .select("classId")
-    .where("date", ">=", monday)
-    .where("date", "<", today)
+    .select(["classId", "date", "start", "end"])
+    .where((eb) => eb.between("date", mondayOf(today), today))
     .execute();
-  const underWay = groupedBy(held, "classId");
-  return slots.map(({ classId, subjectId, teacherId, weekday, start, end }) => ({
-    ...{ classId, subjectId, teacherId, weekday, start, end },
-    startsOn: underWay.has(classId) ? today : monday,
-    setAt: now,
-  }));
+  const heldBy = groupedBy(held, "classId");
+  return slots.map(({ classId, subjectId, teacherId, weekday, start, end }) => {
+    const slot = { classId, subjectId, teacherId, weekday, start, end, setAt: now };
+    return { ...slot, startsOn: firstDateOf(slot, heldBy.get(classId) ?? [], today) };
+  });
 }
 
 /** Stores the lessons that these slots have given, and returns their changed lessons still to come. */

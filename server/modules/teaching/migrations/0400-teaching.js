@@ -50,13 +50,7 @@ export async function up(db) {
       rosterAt: optional("bigint"),
     },
     {
-      indexes: [
-        ["date"],
-        ["plannedDate"],
-        ["classId", "date"],
-        ["teacherId", "classId"],
-        ["slotId", "date"],
-      ],
+      indexes: [["date"], ["classId", "date"], ["teacherId", "classId"], ["slotId", "date"]],
     },
   );
   await createTable(

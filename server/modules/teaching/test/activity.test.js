@@ -80,6 +80,22 @@ test("activity gathers exams, violations, roll calls and scores, and an absence 
   expect(await otherTeacher.get(path)).toMatchObject({ average: null, scores: [] });
   await teacher.post("/grades", { examId: quiz.id });
   expect(await otherTeacher.get(path)).toMatchObject({ average: 50, scores: [{ title: "Kuis" }] });
+
+  const { id: assessmentId } = await teacher.post("/assessments", {
+    title: "Praktik",
+    kind: "practical",
+    date: "2031-03-04",
+    classId: classA.id,
+    subjectId: school.subject.id,
+  });
+  await teacher.put(`/assessments/${assessmentId}/scores`, {
+    scores: { [student.id]: 87.5 },
+  });
+  await teacher.post("/grades", { assessmentId });
+  expect(await otherTeacher.get(path)).toMatchObject({
+    average: 68.8,
+    scores: [{ date: MONDAY }, { title: "Praktik", date: "2031-03-04", score: 87.5 }],
+  });
 });
 
 test("a Curhat thread changes nothing that a teacher or a teaching counselor reads here", async () => {

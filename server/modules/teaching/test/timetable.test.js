@@ -68,14 +68,14 @@ test("a class hears of a cancellation, a move and a substitute, each for one dat
   const movedTo = { date: "2031-03-20", start: "10:00", end: "11:30" };
   await change({ movedTo, substituteId: otherTeacher.id });
   const moved = { ...movedTo, plannedDate: NEXT_MONDAY, substituteName: "Hendra Gunawan" };
-  for (const client of [student, teacher, otherTeacher]) {
+  for (const client of [student, teacher])
     expect(await lessonsFor(client, NEXT_MONDAY)).toMatchObject([moved]);
+  for (const client of [student, teacher, otherTeacher])
     expect(await lessonsFor(client, movedTo.date)).toMatchObject([moved]);
-  }
 
   await change({});
   expect(await lessonsFor(student, movedTo.date)).toEqual([]);
-  expect(await lessonsFor(otherTeacher, NEXT_MONDAY)).toEqual([]);
+  expect(await lessonsFor(otherTeacher, NEXT_MONDAY, movedTo.date)).toEqual([]);
 });
 
 test("a move, a substitute or a restored lesson cannot double-book anyone", async () => {
@@ -129,4 +129,18 @@ test("editing or deleting a slot leaves its past lessons and roll calls as they 
   await admin.delete(`/schedule-slots/${slot.id}`);
   expect(await past()).toEqual(before);
   expect(await lessonsFor(otherTeacher, "2031-03-17")).toEqual([]);
+});
+
+test("a timetable replaced at noon does not give the morning's lesson twice", async () => {
+  const { admin, otherTeacher, student } = school;
+  travelTo(school, NEXT_MONDAY, "12:00");
+  await admin.delete(`/schedule-slots/${slot.id}`);
+  await addSlot(school, { teacherId: otherTeacher.id });
+  await addSlot(school, { start: "13:00", end: "14:00" });
+  expect(await lessonsFor(student, NEXT_MONDAY, "2031-03-17")).toMatchObject([
+    { date: NEXT_MONDAY, teacherName: "Ratna Kusumawati" },
+    { date: NEXT_MONDAY, start: "13:00" },
+    { date: "2031-03-17", teacherName: "Hendra Gunawan" },
+    { date: "2031-03-17", start: "13:00" },
+  ]);
 });
