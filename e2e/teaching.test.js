@@ -3,7 +3,7 @@ import { readSheet } from "read-excel-file/node";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { instantOf } from "../rules/schoolTime.js";
 import { startServer } from "../server/test/support/school.js";
-import { driveChromium, LAPTOP } from "./support/browser.js";
+import { driveChromium, LAPTOP, PHONE } from "./support/browser.js";
 
 const visit = driveChromium();
 let demo;
@@ -70,12 +70,15 @@ test("a teacher goes from Home to a roll call, the recap and a student's activit
   await page.button("Roll call recap").click();
   await page.sees(/^Alya /);
   await page.portray("roll-recap");
+  await page.setViewportSize(LAPTOP);
+  await page.getByRole("table").waitFor();
   const download = page.waitForEvent("download");
   await page.button("Download XLSX").click();
   const sheet = await readSheet(await readFile(await (await download).path()));
   const shown = await page.getByRole("row").nth(12).getByRole("cell").allInnerTexts();
   expect(sheet[14].map(String)).toEqual(shown);
 
+  await page.setViewportSize(PHONE);
   await page.goto("/portal/students");
   await page.sees("Class averages");
   await page.portray("class-activity");

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { addMonths } from "../../../rules/attendance/days.js";
 import { RECAP_HEADINGS, RECAP_UNITS } from "../../../rules/rollRecap.js";
+import { useWide } from "../../hooks/useWide";
 import { useWrite } from "../../hooks/useWrite";
 import { fetchBytes } from "../../services/api/media";
 import { allSubjects } from "../../services/api/school";
@@ -13,7 +14,21 @@ import { formatNumber, inSchoolTime, schoolToday } from "../../services/formats"
 import { saveFile } from "../../services/localFiles";
 import { html, printReport, signaturesOf, tableOf } from "../../services/reports";
 import { namedOptions, Select } from "../form";
-import { Button, ButtonRow, Chips, Detail, Empty, Loaded, Notice, Stepper, Table } from "../kit";
+import {
+  Body,
+  Button,
+  ButtonRow,
+  Chips,
+  Column,
+  Detail,
+  Empty,
+  ListRow,
+  Loaded,
+  Notice,
+  Stepper,
+  Table,
+} from "../kit";
+import { TallyBadges } from "./TallyBadges";
 import { joined } from "./wording";
 
 const SHAPES = {
@@ -31,6 +46,7 @@ const columnsOf = (t) =>
 
 function RecapTable({ recap, path, filters, subtitle }) {
   const { t } = useTranslation();
+  const isWide = useWide();
   const columns = columnsOf(t);
   const title = `${t("teaching.recap")} ${recap.className}`;
   const count = t("teaching.rollCount", { count: recap.lessonCount });
@@ -61,7 +77,20 @@ function RecapTable({ recap, path, filters, subtitle }) {
           onPress={download.mutate}
         />
       </ButtonRow>
-      <Table label={title} columns={columns} rows={recap.students} />
+      {isWide ? (
+        <Table label={title} columns={columns} rows={recap.students} />
+      ) : (
+        <Column gap="sm">
+          {recap.students.map((student) => (
+            <ListRow
+              key={student.id}
+              heading={student.name}
+              badges={<TallyBadges tally={student} />}
+              trailing={<Body bold tone="info">{`${formatNumber(student.rate)}%`}</Body>}
+            />
+          ))}
+        </Column>
+      )}
     </>
   );
 }
