@@ -3,18 +3,18 @@ import { SECOND } from "./schoolTime.js";
 /** How long the exam may be out of focus before that counts. */
 export const FOCUS_GRACE_MS = 3 * SECOND;
 
-/** Each cause of a `left_app`, and how long it must last to count. The last four are only logged. */
+/** Each cause of a `left_app`, and how long it must last to count. The last three are only logged. */
 const COUNTS_AFTER_MS = {
   background: 0,
   app_killed: 0,
   tab_hidden: 0,
   left_runner: 0,
+  second_tab: 0,
   lost_focus: FOCUS_GRACE_MS,
   split_screen: FOCUS_GRACE_MS,
   left_fullscreen: FOCUS_GRACE_MS,
   reload: Infinity,
   crash: Infinity,
-  second_tab: Infinity,
   paste: Infinity,
 };
 

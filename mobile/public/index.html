@@ -15,6 +15,9 @@
       #root { display: flex; }
       /* Two rings, so that one of them shows on navy and the other on cream. */
       :focus-visible { outline: 2px solid #333333 !important; outline-offset: 2px; box-shadow: 0 0 0 2px #fbf1e5; }
+      .in-exam { -webkit-user-select: none; user-select: none; -webkit-touch-callout: none; }
+      .in-exam textarea { -webkit-user-select: text; user-select: text; }
+      @media print { .in-exam { display: none; } }
     </style>
   </head>
   <body>

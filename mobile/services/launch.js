@@ -6,8 +6,12 @@ import { useSession } from "../stores/session";
 import { settleSignOut } from "./api/auth";
 import { newId } from "./ids";
 import { forgetLocalFiles } from "./localFiles";
+// Loaded at the start, so that it sees every script that the page fetches.
+import "./offlineShell";
 import { forgetReads } from "./queryCache";
-import { closeSocket, openSocket } from "./socket";
+import { followSleep } from "./serverClock";
+import { followAccount, sendUnsentWork } from "./sitting";
+import { closeSocket, openSocket, socket } from "./socket";
 
 function followSession(session, before) {
   if (session.language !== before.language) translator.changeLanguage(session.language);
@@ -17,6 +21,7 @@ function followSession(session, before) {
     forgetReads();
     forgetLocalFiles();
   }
+  followAccount(session.profile);
   openSocket();
 }
 
@@ -25,9 +30,15 @@ function followDevice() {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ isConnected }) => {
     onlineManager.setOnline(isConnected !== false);
-    if (isConnected) settleSignOut();
+    if (!isConnected) return;
+    settleSignOut();
+    sendUnsentWork();
   });
-  AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+  AppState.addEventListener("change", (state) => {
+followSleep(state === "active");
+focusManager.setFocused(state === "active");
+});
+socket.on("connect", sendUnsentWork);
 }
 
 async function start() {
@@ -36,6 +47,7 @@ async function start() {
   if (!deviceId) useSession.setState({ deviceId: newId() });
   await translator.changeLanguage(language);
   useSession.subscribe(followSession);
+  followAccount(useSession.getState().profile);
   followDevice();
   openSocket();
 }

@@ -61,7 +61,9 @@ export const persistOptions = {
   },
 };
 
+export const forgetStoredReads = async () => persister.removeClient();
+
 export function forgetReads() {
   queryClient.clear();
-  return persister.removeClient();
+  return forgetStoredReads();
 }

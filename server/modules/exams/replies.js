@@ -123,6 +123,22 @@ export const attemptReply = attemptStatus.extend({
   keptAside: number,
 });
 
+export const attemptResult = attemptReply
+  .pick({
+    id: true,
+    examId: true,
+    title: true,
+    state: true,
+    showResult: true,
+    submittedAt: true,
+    endedBy: true,
+    score: true,
+    unmarkedEssays: true,
+    violations: true,
+    keptAside: true,
+  })
+  .extend({ answered: number, questionCount: number, isOnThisDevice: boolean });
+
 export const attemptProgress = z.object({
   id: string,
   examId: string,

@@ -3,9 +3,10 @@ import { isRunning } from "../../../../rules/examAccess.js";
 import { EXAM_LIMITS } from "../../../../rules/examLimits.js";
 import { answerInput } from "../../../../rules/inputs/exams.js";
 import { violationInput } from "../../../../rules/inputs/violations.js";
+import { isAnswered } from "../../../../rules/scoring.js";
 import { found } from "../../../platform/refusals.js";
 import { refuse } from "../refusals.js";
-import { attemptReply, attemptStatus } from "../replies.js";
+import { attemptReply, attemptResult, attemptStatus } from "../replies.js";
 import { createAnswerWriter } from "./answerWriter.js";
 import { admitDevice, refusalForDevice } from "./devices.js";
 import { finishAttempts, finishOverdue } from "./finishing.js";
@@ -29,13 +30,16 @@ export function attemptRoutes(route, platform, announcer) {
         .executeTakeFirst(),
     );
 
+  async function upToDate({ caller, now }, id) {
+    const attempt = await ownAttempt(caller, id);
+    if (!isRunning(attempt) || now < attempt.deadline) return attempt;
+    await finishOverdue(db, announcer, now);
+    return ownAttempt(caller, id);
+  }
+
   async function open(request, id) {
     const { caller, now } = request;
-    let attempt = await ownAttempt(caller, id);
-    if (isRunning(attempt) && now >= attempt.deadline) {
-      await finishOverdue(db, announcer, now);
-      attempt = await ownAttempt(caller, id);
-    }
+    let attempt = await upToDate(request, id);
     if (isRunning(attempt) && attempt.deviceId !== caller.deviceId)
       attempt = await admitDevice(platform, id, request);
     return describeAttempt(db, attempt, now);
@@ -73,6 +77,24 @@ export function attemptRoutes(route, platform, announcer) {
     "GET /attempts/:id",
     { summary: "Resume an attempt, or read its result", allow, reply: attemptReply },
     (request) => open(request, request.params.id),
+  );
+
+  route(
+    "GET /attempts/:id/result",
+    {
+      summary: "How an attempt stands, without opening it, so any of the student's devices may ask",
+      allow,
+      reply: attemptResult,
+    },
+    async (request) => {
+      const attempt = await describeAttempt(db, await upToDate(request, request.params.id), request.now);
+      return {
+        ...attempt,
+        answered: attempt.answers.filter(isAnswered).length,
+        questionCount: attempt.questionOrder.length,
+        isOnThisDevice: attempt.deviceId === request.caller.deviceId,
+      };
+    },
   );
 
   route(

@@ -29,6 +29,7 @@ export const rows = {
     },
   },
   "GET /attempts/:id": { may: ["student"], prepare: studentsAttempt() },
+  "GET /attempts/:id/result": { may: ["student"], prepare: studentsAttempt() },
   "PUT /attempts/:id/answers": { may: ["student"], prepare: studentsAttempt({ answers: [] }) },
   "POST /attempts/:id/violations": {
     may: ["student"],

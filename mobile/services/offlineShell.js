@@ -1,0 +1,2 @@
+/** A phone has the whole app installed, so it has nothing to keep. */
+export function keepAppOnDevice() {}
