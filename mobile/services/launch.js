@@ -35,10 +35,10 @@ function followDevice() {
     sendUnsentWork();
   });
   AppState.addEventListener("change", (state) => {
-followSleep(state === "active");
-focusManager.setFocused(state === "active");
-});
-socket.on("connect", sendUnsentWork);
+    followSleep(state === "active");
+    focusManager.setFocused(state === "active");
+  });
+  socket.on("connect", sendUnsentWork);
 }
 
 async function start() {

@@ -14,7 +14,11 @@ function Score({ result }) {
   const score = grade ?? result.score;
   if (score === null) {
     const awaitsMarking = result.showResult && result.unmarkedEssays > 0;
-    return <Body center>{t(`exams.result.${awaitsMarking ? "awaitsMarking" : "awaitsPublishing"}`)}</Body>;
+    return (
+      <Body center>
+        {t(`exams.result.${awaitsMarking ? "awaitsMarking" : "awaitsPublishing"}`)}
+      </Body>
+    );
   }
   return (
     <Column gap="none">
@@ -43,7 +47,9 @@ export function ExamResult({ result, isCurrent }) {
   return (
     <>
       <Notice tone="good" message={t(`exams.result.endedBy.${result.endedBy ?? "student"}`)} />
-      {keptAside ? <Notice tone="warn" message={t("exams.result.keptAside", { count: keptAside })} /> : null}
+      {keptAside ? (
+        <Notice tone="warn" message={t("exams.result.keptAside", { count: keptAside })} />
+      ) : null}
       <Panel title={result.title}>
         <Score result={result} />
       </Panel>
@@ -54,7 +60,11 @@ export function ExamResult({ result, isCurrent }) {
           violations > 0 && [t("exams.result.violations"), violations],
         ]}
       />
-      <Button look="outlined" label={t("exams.backToList")} onPress={() => router.dismissTo("/exams")} />
+      <Button
+        look="outlined"
+        label={t("exams.backToList")}
+        onPress={() => router.dismissTo("/exams")}
+      />
     </>
   );
 }

@@ -20,7 +20,9 @@ function LateStart({ exam }) {
   const count = useServerTime((now) => Math.floor((deadlineFor(window, now) - now) / MINUTE));
   if (count >= exam.durationMin) return null;
   const message =
-    count > 0 ? t("exams.lateStart", { count, at: formatTime(exam.closesAt) }) : t("exams.lastMinute");
+    count > 0
+      ? t("exams.lateStart", { count, at: formatTime(exam.closesAt) })
+      : t("exams.lastMinute");
   return <Notice tone="warn" message={message} />;
 }
 

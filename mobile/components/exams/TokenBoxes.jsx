@@ -54,5 +54,10 @@ const styles = StyleSheet.create({
   invalid: { borderColor: color.red },
   character: { fontFamily: font.bold, fontSize: textSize.xl, lineHeight: textSize.xxl },
   // iOS sends no touches to a view that is wholly transparent.
-  input: { ...StyleSheet.absoluteFillObject, opacity: 0.02, color: "transparent", fontSize: textSize.md },
+  input: {
+    ...StyleSheet.absoluteFillObject,
+    opacity: 0.02,
+    color: "transparent",
+    fontSize: textSize.md,
+  },
 });

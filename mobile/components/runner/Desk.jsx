@@ -86,7 +86,9 @@ export function Desk({ sitting, paper, isHidden }) {
             onStep={step}
             onZoom={(zoomUrl) => open({ zoomUrl })}
           />
-          {imagesLeft ? <Detail center>{t("runner.imagesLeft", { number: imagesLeft })}</Detail> : null}
+          {imagesLeft ? (
+            <Detail center>{t("runner.imagesLeft", { number: imagesLeft })}</Detail>
+          ) : null}
           <StepBar
             isFirst={position === 0}
             isLast={position === questions.length - 1}
@@ -115,7 +117,9 @@ export function Desk({ sitting, paper, isHidden }) {
           </ButtonRow>
         </Dialog>
       ) : null}
-      {overlay?.submit ? <SubmitDialog sitting={sitting} questions={questions} onClose={close} /> : null}
+      {overlay?.submit ? (
+        <SubmitDialog sitting={sitting} questions={questions} onClose={close} />
+      ) : null}
       {overlay?.zoomUrl ? <ImageZoom url={overlay.zoomUrl} onClose={close} /> : null}
     </View>
   );

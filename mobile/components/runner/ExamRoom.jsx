@@ -38,8 +38,16 @@ export function ExamRoom({ attemptId }) {
         {isOurs ? (
           <Runner sitting={sitting} hasLostClaim={hasLostClaim} />
         ) : (
-          <Cover icon={AppWindow} title={t("runner.otherTab.title")} message={t("runner.otherTab.message")}>
-            <Button look="outlined" label={t("runner.otherTab.action")} onPress={() => setOurs(true)} />
+          <Cover
+            icon={AppWindow}
+            title={t("runner.otherTab.title")}
+            message={t("runner.otherTab.message")}
+          >
+            <Button
+              look="outlined"
+              label={t("runner.otherTab.action")}
+              onPress={() => setOurs(true)}
+            />
           </Cover>
         )}
       </View>

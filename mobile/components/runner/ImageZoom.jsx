@@ -45,9 +45,19 @@ export function ImageZoom({ url, onClose }) {
   return (
     <View role="dialog" aria-modal aria-label={t("questions.image")} style={styles.cover}>
       <GestureDetector gesture={gesture}>
-        <View style={styles.frame} onLayout={({ nativeEvent: { layout } }) => frame.set({ width: layout.width, height: layout.height })}>
+        <View
+          style={styles.frame}
+          onLayout={({ nativeEvent: { layout } }) =>
+            frame.set({ width: layout.width, height: layout.height })
+          }
+        >
           <Animated.View style={[styles.fill, placed]}>
-            <Picture url={url} label={t("questions.image")} resizeMode="contain" style={styles.fill} />
+            <Picture
+              url={url}
+              label={t("questions.image")}
+              resizeMode="contain"
+              style={styles.fill}
+            />
           </Animated.View>
         </View>
       </GestureDetector>
@@ -64,5 +74,10 @@ const styles = StyleSheet.create({
   cover: { ...StyleSheet.absoluteFillObject, backgroundColor: color.cream },
   frame: { flex: 1, overflow: "hidden", backgroundColor: color.white },
   fill: { width: "100%", height: "100%" },
-  buttons: { justifyContent: "center", padding: space.sm, borderTopWidth: size.outline, borderColor: color.navy },
+  buttons: {
+    justifyContent: "center",
+    padding: space.sm,
+    borderTopWidth: size.outline,
+    borderColor: color.navy,
+  },
 });

@@ -24,12 +24,19 @@ const Cell = memo(function Cell({ sitting, questionId, index, onPick }) {
       aria-label={label.filter(Boolean).join(", ")}
       aria-current={isCurrent}
       onPress={() => onPick(index)}
-      style={[styles.cell, isDone && styles.answered, isUnsure && styles.unsure, isCurrent && styles.current]}
+      style={[
+        styles.cell,
+        isDone && styles.answered,
+        isUnsure && styles.unsure,
+        isCurrent && styles.current,
+      ]}
     >
       <Body bold tone={isUnsure ? "warn" : isDone ? "light" : "info"}>
         {index + 1}
       </Body>
-      {isUnsure ? <Flag size={textSize.xs} color={color.amber} style={styles.flag} aria-hidden /> : null}
+      {isUnsure ? (
+        <Flag size={textSize.xs} color={color.amber} style={styles.flag} aria-hidden />
+      ) : null}
     </Tap>
   );
 });

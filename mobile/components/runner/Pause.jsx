@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
@@ -9,6 +8,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { SECOND } from "../../../rules/schoolTime.js";
 import { color } from "../../constants/tokens";
 import { formatTime } from "../../services/formats";
+import { goBack } from "../../services/navigation";
 import { Button, Column, Notice } from "../kit";
 import { Cover } from "./Cover";
 
@@ -26,7 +26,9 @@ function Reasons({ violations }) {
   function describe(violation) {
     const number = Math.round(violation.durationMs / SECOND);
     const length = number > 0 && t("runner.seconds", { number });
-    return [formatTime(violation.at), nameOfViolation(t, violation), length].filter(Boolean).join(" · ");
+    return [formatTime(violation.at), nameOfViolation(t, violation), length]
+      .filter(Boolean)
+      .join(" · ");
   }
   return (
     <Column gap="xs">
@@ -40,10 +42,7 @@ function Reasons({ violations }) {
 /** Every phase of the runner in which no question shows. */
 export function Pause({ standing: { phase, refusal, violations, attempt, isOffline } }) {
   const { t } = useTranslation();
-  // With no connection, the list's page may not be on the device.
-  const leave = isOffline ? null : (
-    <Button look="outlined" label={t("exams.backToList")} onPress={() => router.dismissTo("/exams")} />
-  );
+  const leave = <Button look="outlined" label={t("common.back")} onPress={() => goBack()} />;
   if (phase === "blocked") {
     return (
       <Cover icon={Ban} tone="bad" title={t("runner.blocked")} message={refusal.message}>
@@ -53,15 +52,30 @@ export function Pause({ standing: { phase, refusal, violations, attempt, isOffli
   }
   if (LOOKS[phase]) {
     return (
-      <Cover {...LOOKS[phase]} title={t(`runner.${phase}.title`)} message={t(`runner.${phase}.message`)}>
-        {phase === "locked" ? <Reasons violations={violations.slice(-attempt.maxViolations)} /> : null}
-        {phase === "locked" ? leave : null}
+      <Cover
+        {...LOOKS[phase]}
+        title={t(`runner.${phase}.title`)}
+        message={t(`runner.${phase}.message`)}
+      >
+        {phase === "locked" ? (
+          <Reasons violations={violations.slice(-attempt.maxViolations)} />
+        ) : null}
+        {leave}
       </Cover>
     );
   }
   if (isOffline)
-    return <Cover icon={CloudOff} title={t("runner.unreachable")} message={t("common.noConnection")} />;
-  return <ActivityIndicator size="large" color={color.navy} aria-label={t("common.loading")} style={styles.fill} />;
+    return (
+      <Cover icon={CloudOff} title={t("runner.unreachable")} message={t("common.noConnection")} >{leave}</Cover>
+    );
+  return (
+    <ActivityIndicator
+      size="large"
+      color={color.navy}
+      aria-label={t("common.loading")}
+      style={styles.fill}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -67,6 +67,12 @@ export function QuestionPage({ sitting, question, number, total, onAnswer, onSte
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  page: { width: "100%", maxWidth: width.reading, alignSelf: "center", padding: space.md, gap: space.md },
+  page: {
+    width: "100%",
+    maxWidth: width.reading,
+    alignSelf: "center",
+    padding: space.md,
+    gap: space.md,
+  },
   clear: { alignSelf: "flex-start", borderColor: "transparent" },
 });

@@ -59,14 +59,22 @@ export function Runner({ sitting, hasLostClaim }) {
         </Row>
       ) : null}
       {attempt ? <OfflineNotice sitting={sitting} /> : null}
-      {isWarned ? <Warning violations={violations} violationsLeft={Math.max(1, violationsLeft)} /> : null}
-      {isOpen ? <Desk sitting={sitting} paper={paper} isHidden={Boolean(awayCause)} /> : <Pause standing={standing} />}
+      {isWarned ? (
+        <Warning violations={violations} violationsLeft={Math.max(1, violationsLeft)} />
+      ) : null}
+      {isOpen ? (
+        <Desk sitting={sitting} paper={paper} isHidden={Boolean(awayCause)} />
+      ) : (
+        <Pause standing={standing} />
+      )}
       {isOpen && awayCause ? (
         <Cover
           icon={EyeOff}
           tone="warn"
           title={t("runner.away.title")}
-          message={t(awayCause === "split_screen" ? "runner.away.split_screen" : "runner.away.other")}
+          message={t(
+            awayCause === "split_screen" ? "runner.away.split_screen" : "runner.away.other",
+          )}
         >
           <Button label={t("runner.comeBack")} onPress={comeBack} />
         </Cover>

@@ -19,7 +19,9 @@ export function SaveStatus({ sitting }) {
   const { t } = useTranslation();
   const { unsent, isOffline } = useQueueState(sitting);
   if (isOffline) return null;
-  return <Detail tone={unsent ? "quiet" : "good"}>{t(unsent ? "runner.saving" : "runner.saved")}</Detail>;
+  return (
+    <Detail tone={unsent ? "quiet" : "good"}>{t(unsent ? "runner.saving" : "runner.saved")}</Detail>
+  );
 }
 
 export function OfflineNotice({ sitting }) {

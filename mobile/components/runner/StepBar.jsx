@@ -8,7 +8,15 @@ import { color, outlined, radius, size, space, width } from "../../constants/tok
 import { Button, IconButton, Row } from "../kit";
 
 /** The runner's pinned buttons. On the last question, the way on is to finish. */
-export function StepBar({ isFirst, isLast, isUnsure, onStep, onToggleUnsure, onNavigator, onFinish }) {
+export function StepBar({
+  isFirst,
+  isLast,
+  isUnsure,
+  onStep,
+  onToggleUnsure,
+  onNavigator,
+  onFinish,
+}) {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
@@ -21,7 +29,12 @@ export function StepBar({ isFirst, isLast, isUnsure, onStep, onToggleUnsure, onN
           style={styles.square}
         />
         {onNavigator ? (
-          <IconButton label={t("runner.navigator")} icon={LayoutGrid} onPress={onNavigator} style={styles.square} />
+          <IconButton
+            label={t("runner.navigator")}
+            icon={LayoutGrid}
+            onPress={onNavigator}
+            style={styles.square}
+          />
         ) : null}
         <Button
           small
@@ -59,7 +72,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  square: { ...outlined, minWidth: size.control, minHeight: size.control, borderRadius: radius.button },
+  square: {
+    ...outlined,
+    minWidth: size.control,
+    minHeight: size.control,
+    borderRadius: radius.button,
+  },
   grows: { flex: 1, paddingHorizontal: space.xs, gap: space.xs },
   unsure: { backgroundColor: color.amberTint, borderColor: color.amber },
   onward: { backgroundColor: color.navy, minWidth: size.tabBar },

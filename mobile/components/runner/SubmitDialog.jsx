@@ -9,7 +9,12 @@ export function SubmitDialog({ sitting, questions, onClose }) {
   const blanks = questions.filter(({ id }) => !isAnswered(answers[id])).length;
   const doubts = questions.filter(({ id }) => answers[id]?.unsure).length;
   return (
-    <Dialog inView tone={blanks ? "warn" : "info"} title={t("runner.confirm")} message={t("runner.final")}>
+    <Dialog
+      inView
+      tone={blanks ? "warn" : "info"}
+      title={t("runner.confirm")}
+      message={t("runner.final")}
+    >
       <Notice
         tone={blanks ? "bad" : "good"}
         message={blanks ? t("runner.blanks", { count: blanks }) : t("runner.allAnswered")}

@@ -61,7 +61,10 @@ export default {
     title: ["Hasil", "Result"],
     endedBy: {
       student: ["Jawabanmu sudah dikumpulkan", "Your answers are submitted"],
-      deadline: ["Waktu habis. Jawabanmu sudah dikumpulkan", "Time ran out. Your answers are submitted"],
+      deadline: [
+        "Waktu habis. Jawabanmu sudah dikumpulkan",
+        "Time ran out. Your answers are submitted",
+      ],
       teacher: ["Gurumu sudah mengumpulkan jawabanmu", "Your teacher submitted your answers"],
     },
     grade: ["Nilai", "Grade"],

@@ -10,8 +10,14 @@ export default {
   ],
   unsent: ["{{number}} belum terkirim", "{{number}} unsent"],
   imagesLeft: ["Mengunduh gambar: {{number}} lagi", "Downloading images: {{number}} to go"],
-  violationsLeft_one: ["{{count}} pelanggaran lagi, ujian terkunci", "{{count}} more violation locks the exam"],
-  violationsLeft_other: ["{{count}} pelanggaran lagi, ujian terkunci", "{{count}} more violations lock the exam"],
+  violationsLeft_one: [
+    "{{count}} pelanggaran lagi, ujian terkunci",
+    "{{count}} more violation locks the exam",
+  ],
+  violationsLeft_other: [
+    "{{count}} pelanggaran lagi, ujian terkunci",
+    "{{count}} more violations lock the exam",
+  ],
   unsure: ["Ragu-ragu", "Unsure"],
   answered: ["Terjawab", "Answered"],
   unanswered: ["Belum dijawab", "Unanswered"],
@@ -72,7 +78,10 @@ export default {
   unreachable: ["Menunggu sambungan", "Waiting for a connection"],
   otherTab: {
     title: ["Dibuka di tab lain", "Open in another tab"],
-    message: ["Lanjutkan ujian di tab itu, dan tutup tab ini.", "Carry on in that tab, and close this one."],
+    message: [
+      "Lanjutkan ujian di tab itu, dan tutup tab ini.",
+      "Carry on in that tab, and close this one.",
+    ],
     action: ["Lanjutkan di sini", "Continue here"],
   },
   seconds: ["{{number}} detik", "{{number}} s"],

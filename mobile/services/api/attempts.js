@@ -12,4 +12,5 @@ export const assignedExam = (id) => read(`/exams/${id}`);
 export const nextExams = (limit) => read("/exams", { period: "current", limit });
 
 /** Sends one request of the exam queue. */
-export const sendToAttempt = ({ method, path, body }) => (method === "PUT" ? put : post)(path, body);
+export const sendToAttempt = ({ method, path, body }) =>
+  (method === "PUT" ? put : post)(path, body);

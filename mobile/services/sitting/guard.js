@@ -1,6 +1,6 @@
 import { SECOND } from "../../../rules/schoolTime.js";
 import { newId } from "../ids";
-import { clockCheckpoint, restoreClock, serverNow } from "../serverClock";
+import { serverNow } from "../serverClock";
 import { createAbsenceWatch } from "./absences";
 import { causeOfInterruption, watchDevice } from "./device";
 import { noteAt } from "./notes";
@@ -9,21 +9,6 @@ const PULSE_MS = 2 * SECOND;
 
 /** Written all the while the questions are open. Found at a launch, it shows that the app was ended. */
 const pulseOf = (attemptId) => noteAt(`pulse:${attemptId}`);
-
-const lastClock = noteAt("clock");
-
-/** Saves the time every few seconds, for a launch with no connection. Returns a function that stops. */
-export function keepClock() {
-  const save = () => lastClock.write(clockCheckpoint());
-  save();
-  const timer = setInterval(save, PULSE_MS);
-  return () => clearInterval(timer);
-}
-
-export async function recallClock() {
-  const checkpoint = await lastClock.read();
-  if (checkpoint) restoreClock(checkpoint, PULSE_MS);
-}
 
 /** Reports how the last runner ended, unless it was closed in good order. */
 export async function reportInterruption(sitting) {
@@ -53,7 +38,8 @@ export function startGuard(sitting, onChange) {
   const facts = { id: newId() };
   let isOver = false;
 
-  const beat = () => isOver || pulse.write({ ...facts, seenAt: serverNow(), absence: watch.reported() });
+  const beat = () =>
+    isOver || pulse.write({ ...facts, seenAt: serverNow(), absence: watch.reported() });
 
   const watch = createAbsenceWatch({
     now: serverNow,

@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { DAY } from "../../../rules/schoolTime.js";
 import { fetchAttempt, sendToAttempt } from "../api/attempts";
 import { forgetStoredReads, refreshReads } from "../queryCache";
 import { serverNow } from "../serverClock";
+import { recallClock } from "./keptClock";
 import { noteAt } from "./notes";
 import { forgetPapers, keptPaperOf } from "./papers";
 import { createQueue } from "./queue";
@@ -53,13 +55,18 @@ export function sittingOf(attemptId) {
   return sittings.get(attemptId);
 }
 
-/** The id of an attempt that was open when the app last closed, if it has not been reopened since. */
+/** The id of an attempt that was open when the app last closed, still has time, and has not been reopened. */
 export async function interruptedAttemptId() {
   if (!desk) return undefined;
   const { sittings } = desk;
   const prefix = notePrefix();
-  return (await AsyncStorage.getAllKeys())
-    .filter((key) => key.startsWith(prefix))
-    .map((key) => key.slice(prefix.length))
-    .find((attemptId) => !sittings.has(attemptId));
+  for (const key of await AsyncStorage.getAllKeys()) {
+    const attempt = key.startsWith(prefix) && (await noteAt(key).read())?.attempt;
+    if (!attempt || sittings.has(attempt.id)) continue;
+    await recallClock();
+    const msLeft = Date.parse(attempt.deadline) - serverNow();
+    if (msLeft > 0 && attempt.state === "in_progress") return attempt.id;
+    if (msLeft < -DAY) await Promise.all([noteAt(key).remove(), keptPaperOf(attempt.id).remove()]);
+  }
+  return undefined;
 }

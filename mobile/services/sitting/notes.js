@@ -5,7 +5,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
  * in it, so a device with no room carries on without.
  */
 export const noteAt = (key) => ({
-  read: () => AsyncStorage.getItem(key).then(JSON.parse).catch(() => null),
+  read: () =>
+    AsyncStorage.getItem(key)
+      .then(JSON.parse)
+      .catch(() => null),
   write: (value) => AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => false),
   remove: () => AsyncStorage.removeItem(key).catch(() => false),
 });

@@ -16,7 +16,9 @@ export const forgetPapers = () => ifPossible(vault.remove(""));
 
 export const imageUrlsOf = (questions) => [
   ...new Set(
-    questions.flatMap(({ imageUrl, optionImageUrls }) => [imageUrl, ...optionImageUrls]).filter(Boolean),
+    questions
+      .flatMap(({ imageUrl, optionImageUrls }) => [imageUrl, ...optionImageUrls])
+      .filter(Boolean),
   ),
 ];
 
@@ -30,7 +32,9 @@ export async function keepImage(attemptId, url) {
   }
   const query = localImage(url);
   // Built with its options, so that it is neither collected nor written to the cache of reads.
-  const cached = queryClient.getQueryCache().build(queryClient, queryClient.defaultQueryOptions(query));
+  const cached = queryClient
+    .getQueryCache()
+    .build(queryClient, queryClient.defaultQueryOptions(query));
   if (cached.state.data) return;
   await cached.cancel({ silent: true });
   cached.setData(localUriOf(bytes, name));

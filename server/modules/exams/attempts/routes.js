@@ -87,7 +87,11 @@ export function attemptRoutes(route, platform, announcer) {
       reply: attemptResult,
     },
     async (request) => {
-      const attempt = await describeAttempt(db, await upToDate(request, request.params.id), request.now);
+      const attempt = await describeAttempt(
+        db,
+        await upToDate(request, request.params.id),
+        request.now,
+      );
       return {
         ...attempt,
         answered: attempt.answers.filter(isAnswered).length,

@@ -17,7 +17,9 @@ export default function Result() {
   const isCurrent = query.isFetchedAfterMount && !query.error;
   return (
     <Screen title={t("exams.result.title")} backTo="/exams">
-      <Loaded query={query}>{(result) => <ExamResult result={result} isCurrent={isCurrent} />}</Loaded>
+      <Loaded query={query}>
+        {(result) => <ExamResult result={result} isCurrent={isCurrent} />}
+      </Loaded>
     </Screen>
   );
 }
