@@ -17,7 +17,11 @@ let guard;
 let hiddenBy;
 
 const sitting = { attemptId: "one", report: (violation) => reports.set(violation.id, violation) };
-const watch = () => (guard = startGuard(sitting, (cause) => (hiddenBy = cause)));
+
+function watch() {
+  hiddenBy = undefined;
+  guard = startGuard(sitting, (cause) => (hiddenBy = cause));
+}
 
 /** Plays events, and numbers as seconds that pass. "kill" ends the app, and "launch" reopens the runner. */
 async function play(script) {
@@ -42,7 +46,6 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   jest.useFakeTimers();
   reports = new Map();
-  hiddenBy = undefined;
 });
 afterEach(() => {
   guard.finish();

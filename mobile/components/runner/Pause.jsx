@@ -66,7 +66,9 @@ export function Pause({ standing: { phase, refusal, violations, attempt, isOffli
   }
   if (isOffline)
     return (
-      <Cover icon={CloudOff} title={t("runner.unreachable")} message={t("common.noConnection")} >{leave}</Cover>
+      <Cover icon={CloudOff} title={t("runner.unreachable")} message={t("common.noConnection")}>
+        {leave}
+      </Cover>
     );
   return (
     <ActivityIndicator

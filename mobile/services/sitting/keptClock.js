@@ -18,4 +18,3 @@ export async function recallClock() {
   const checkpoint = await lastClock.read();
   if (checkpoint) restoreClock(checkpoint, SAVE_MS);
 }
-
