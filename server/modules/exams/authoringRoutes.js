@@ -94,6 +94,8 @@ export function authoringRoutes(route, platform, announcer) {
     await changeExam(request, "exam.token_renewed", SUPERVISORS, (trx, exam) =>
       trx.updateTable("exams").set({ accessToken: newToken() }).where("id", "=", exam.id).execute(),
     );
+    const examId = request.params.id;
+    realtime.emit(monitorRoom(examId), "monitor.changed", { examId });
     return describeInFull(db, request, request.params.id);
   });
 
