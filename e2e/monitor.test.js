@@ -29,7 +29,9 @@ test("a teacher watches an exam, rescues a student in two taps each time, and pr
   const page = await open(sat.exam, "monitor");
   await page.sees(sat.exam.accessToken);
   await page.sees("Live");
-  await startExam(school.otherStudent, sat.exam);
+  const { accessToken } = await school.teacher.post(`/exams/${sat.exam.id}/token`);
+  await page.sees(accessToken);
+  await startExam(school.otherStudent, { ...sat.exam, accessToken });
   await page.radio("Not started (1)").waitFor();
   await sat.answer(["4"]);
   await page.sees("1/2 answered");

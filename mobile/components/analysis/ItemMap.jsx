@@ -20,12 +20,7 @@ const Label = (text) => (
   />
 );
 
-function colourOf(item) {
-  if (doubtsKey(item)) return color.red;
-  return needsLook(item) ? color.amber : color.navy;
-}
-
-/** Every question by difficulty and discrimination. Those that need a look are drawn last, on top. */
+/** Every question by difficulty and discrimination. Those that need a look are numbered, and drawn on top. */
 export function ItemMap({ items }) {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
@@ -77,9 +72,26 @@ export function ItemMap({ items }) {
           ))}
           {drawn.map((item) => {
             const [cx, cy] = [x(item.difficulty), y(item.discrimination)];
+            if (!needsLook(item))
+              return (
+                <Circle
+                  key={item.id}
+                  cx={cx}
+                  cy={cy}
+                  r={DOT / 2}
+                  fill={color.navy}
+                  stroke={color.cream}
+                />
+              );
             return (
               <G key={item.id}>
-                <Circle cx={cx} cy={cy} r={DOT} fill={colourOf(item)} stroke={color.cream} />
+                <Circle
+                  cx={cx}
+                  cy={cy}
+                  r={DOT}
+                  fill={doubtsKey(item) ? color.red : color.amber}
+                  stroke={color.cream}
+                />
                 <Label x={cx} y={cy + 4} fill={color.white}>
                   {item.number}
                 </Label>

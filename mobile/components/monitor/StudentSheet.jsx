@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { standingOf } from "../../../rules/monitoring.js";
 import { formatTime } from "../../services/formats";
-import { Button, Column, Detail, Dialog, Notice } from "../kit";
+import { Button, Column, Detail, Dialog, Notice, Row } from "../kit";
 import { AttemptHistory } from "./AttemptHistory";
 import { ReasonBox } from "./ReasonDialog";
 import { RescueButtons } from "./RescueButtons";
@@ -31,7 +31,12 @@ export function StudentSheet({ exam, students: [student], now, onOpen, onClose }
   return (
     <Dialog wide title={student.name} onClose={onClose}>
       <Column gap="sm">
-        <StudentBadges student={student} standing={standing} />
+        <Row>
+          <Column grow>
+            <StudentBadges student={student} standing={standing} />
+          </Column>
+          <Button small look="outlined" label={t("common.close")} onPress={onClose} />
+        </Row>
         <Detail>
           {joined(
             student.className,
@@ -59,7 +64,6 @@ export function StudentSheet({ exam, students: [student], now, onOpen, onClose }
         onForceSubmit={() => onOpen("submit", [student.studentId])}
       />
       {attempt ? <AttemptHistory attempt={attempt} rescue={rescue} /> : null}
-      <Button look="outlined" label={t("common.close")} onPress={onClose} />
     </Dialog>
   );
 }

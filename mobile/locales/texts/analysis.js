@@ -66,8 +66,8 @@ export default {
   ],
   map: ["Peta soal", "Map of the questions"],
   mapHint: [
-    "Makin ke kanan, makin banyak yang menjawab benar. Soal di bidang hijau membedakan siswa yang menguasai materi dari yang belum.",
-    "The further right, the more students got it right. Questions in the green tell those who know the subject from those who do not yet.",
+    "Makin ke kanan, makin banyak yang menjawab benar. Soal di bidang hijau membedakan siswa yang menguasai materi dari yang belum. Soal bernomor perlu dilihat.",
+    "The further right, the more students got it right. Questions in the green tell those who know the subject from those who do not yet. The numbered ones need a look.",
   ],
   levels: { hard: ["Sukar", "Hard"], medium: ["Sedang", "Medium"], easy: ["Mudah", "Easy"] },
   question: ["Soal {{number}}", "Question {{number}}"],

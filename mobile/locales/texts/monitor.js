@@ -64,8 +64,8 @@ export default {
     all_one: ["Buka semua kunci ({{count}})", "Unlock all ({{count}})"],
     all_other: ["Buka semua kunci ({{count}})", "Unlock all ({{count}})"],
     message: [
-      "{{names}} dapat melanjutkan, dengan jatah pelanggaran baru ({{limit}}). Riwayatnya tetap tersimpan.",
-      "{{names}} can go on, with a fresh allowance of {{limit}}. The history is kept.",
+      "{{names}} dapat melanjutkan, dan terkunci lagi pada pelanggaran baru ke-{{limit}}. Riwayatnya tetap tersimpan.",
+      "{{names}} can go on. The count towards a lock starts again at 0 of {{limit}}, and the history is kept.",
     ],
     hint: [
       "Jatah pelanggaran baru, dan waktu yang hilang dikembalikan.",
