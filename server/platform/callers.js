@@ -1,10 +1,28 @@
 import { LRUCache } from "lru-cache";
 import { MINUTE, SECOND } from "../../rules/schoolTime.js";
+import { prepared } from "./database/prepared.js";
 import { common } from "./refusals.js";
 
 const ACCESS_TOKEN_MS = 15 * MINUTE;
 // Servers tell each other of changes at once. This bounds a change made by a command.
 const REMEMBER_MS = MINUTE;
+
+const readCaller = prepared((db, sessionId) =>
+  db
+    .selectFrom("sessions")
+    .innerJoin("profiles", "profiles.id", "sessions.profileId")
+    .select([
+      "profiles.id",
+      "name",
+      "role",
+      "classId",
+      "canAudit",
+      "sessions.id as sessionId",
+      "deviceId",
+    ])
+    .where("sessions.id", "=", sessionId)
+    .where("active", "=", true),
+);
 
 /** Knows who holds an access token. A token is only as good as its session row and active profile. */
 export function createCallers({ db, jwt }) {
@@ -22,21 +40,7 @@ export function createCallers({ db, jwt }) {
   async function load(token) {
     const { sid, exp } = claimsOf(token);
     const changesBefore = changes;
-    const caller = await db
-      .selectFrom("sessions")
-      .innerJoin("profiles", "profiles.id", "sessions.profileId")
-      .select([
-        "profiles.id",
-        "name",
-        "role",
-        "classId",
-        "canAudit",
-        "sessions.id as sessionId",
-        "deviceId",
-      ])
-      .where("sessions.id", "=", sid)
-      .where("active", "=", true)
-      .executeTakeFirst();
+    const [caller] = await readCaller(db, sid);
     if (!caller) throw common.signInRequired();
     const entry = { caller, expiresAt: exp * SECOND };
     // A row read just before a revocation must not outlive it in memory.

@@ -1,15 +1,12 @@
 import { sql } from "kysely";
+import { prepared } from "./database/prepared.js";
+
+const readLive = prepared((db, key, now) =>
+  db.selectFrom("throttles").select("count").where("id", "=", key).where("expiresAt", ">", now),
+);
 
 /** Counts strikes under a key. The counts are rows, so they hold across restarts and servers. */
-export async function strikesOf(db, key, now) {
-  const row = await db
-    .selectFrom("throttles")
-    .select("count")
-    .where("id", "=", key)
-    .where("expiresAt", ">", now)
-    .executeTakeFirst();
-  return row?.count ?? 0;
-}
+export const strikesOf = async (db, key, now) => (await readLive(db, key, now))[0]?.count ?? 0;
 
 /** Adds a strike and returns the count within the window that the first strike opened. */
 export async function addStrike(db, key, now, windowMs) {

@@ -1,3 +1,5 @@
+import { sql, SqliteAdapter } from "kysely";
+
 /**
  * Column shorthands for migrations: `createTable(db, "things", { id: key, name: required("text") })`.
  * Instants are bigint milliseconds, dates are YYYY-MM-DD text, and json is written with
@@ -24,13 +26,16 @@ export async function createTable(
   db,
   table,
   columns,
-  { primaryKey, unique = [], indexes = [] } = {},
+  { primaryKey, clustered, unique = [], indexes = [] } = {},
 ) {
   let builder = db.schema.createTable(table);
   for (const [name, definition] of Object.entries(columns)) {
     builder = builder.addColumn(name, ...definition);
   }
   if (primaryKey) builder = builder.addPrimaryKeyConstraint(`${table}_key`, primaryKey);
+  // SQLite then keeps the rows in the key's own tree, so a write touches one page and not two.
+  if (clustered && db.getExecutor().adapter instanceof SqliteAdapter)
+    builder = builder.modifyEnd(sql`without rowid`);
   await builder.execute();
   const indexOn = (names) =>
     db.schema

@@ -28,8 +28,13 @@ function openFile(file) {
   database.pragma("journal_mode = WAL");
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
+  // An exam rewrites the same pages, and each checkpoint copies a page only once.
+  database.pragma("wal_autocheckpoint = 4000");
   const statements = new LRUCache({
-    max: 500,
+    max: 1000,
+    // A statement's memory grows with its text, and a bulk insert's is long.
+    maxSize: 500_000,
+    sizeCalculation: (_, text) => text.length,
     // Taking the write lock at once makes a second process (a command) wait rather than fail.
     memoMethod: (text) =>
       typedStatement(database.prepare(text === "begin" ? "begin immediate" : text)),
