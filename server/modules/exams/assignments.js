@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { listStateAt, phaseAt, statusAt, windowFor } from "../../../rules/examAccess.js";
+import { prepared } from "../../platform/database/prepared.js";
 import { found } from "../../platform/refusals.js";
 
 /** Published exams, joined to one student's own exception, attempt and grade, if they are theirs to sit. */
@@ -44,8 +45,12 @@ export const windowOf = (row) =>
     extraMin: row.extraMin,
   });
 
-export const assignedExam = async (db, student, examId) =>
-  found(await selectAssigned(db, student).where("exams.id", "=", examId).executeTakeFirst());
+const readAssigned = prepared((db, student, examId) =>
+  selectAssigned(db, student).where("exams.id", "=", examId),
+);
+
+export const assignedExam = async (db, { id, classId }, examId) =>
+  found((await readAssigned(db, { id, classId }, examId))[0]);
 
 /** The `studentExam` reply. */
 export function describeForStudent(row, now) {

@@ -1,5 +1,4 @@
 export { announcerOf, monitorRoom, selectProgress } from "./attempts/announcer.js";
-export { keepNewest } from "./attempts/answerWriter.js";
 export { refreshDeadlines } from "./attempts/deadlines.js";
 export { finishAttempts } from "./attempts/finishing.js";
 export { lockAttempts, readAnswers } from "./attempts/rows.js";

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { prepared } from "../../../platform/database/prepared.js";
 import { chunksOf, isAmong } from "../../../platform/database/queries.js";
 import { describeError } from "../../../platform/log.js";
 import { rooms } from "../../../platform/realtime.js";
@@ -23,6 +24,8 @@ export const selectProgress = (db) =>
       ),
     );
 
+const readProgress = prepared((db, ids) => selectProgress(db).where(isAmong("id", ids)));
+
 function createAnnouncer({ db, realtime, log }) {
   const changedIds = new Set();
   let timer;
@@ -31,8 +34,8 @@ function createAnnouncer({ db, realtime, log }) {
     const ids = [...changedIds];
     changedIds.clear();
     timer = undefined;
-    for (const chunk of chunksOf(ids, 500)) {
-      for (const row of await selectProgress(db).where(isAmong("id", chunk)).execute()) {
+    for (const chunk of chunksOf(ids, 50)) {
+      for (const row of await readProgress(db, chunk)) {
         const { score, ...progress } = attemptProgress.encode(row);
         realtime.emit(monitorRoom(row.examId), "attempt.updated", progress);
       }

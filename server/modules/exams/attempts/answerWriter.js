@@ -1,9 +1,13 @@
 import { sql } from "kysely";
 import { createBatcher } from "../../../platform/database/batcher.js";
-import { insertAll } from "../../../platform/database/queries.js";
+import { prepared } from "../../../platform/database/prepared.js";
+import { chunksOf } from "../../../platform/database/queries.js";
 import { common, Refusal } from "../../../platform/refusals.js";
 import { refuse } from "../refusals.js";
 import { lockAttempts, readAnswers } from "./rows.js";
+
+// Few enough that every size of statement stays prepared.
+const ROWS_A_STATEMENT = 50;
 
 /** Turns answers as the student saw them into rows, or gives a Refusal. An essay has no options. */
 function rowsOf(attempt, answers, now) {
@@ -33,26 +37,35 @@ function whyItCannotCount(attempt, caller, now) {
   return attempt.state === "locked" ? "locked" : undefined;
 }
 
-/** Writes rows so that the highest seq stands, whatever order they arrive in. */
-export function keepNewest(trx, table, keyColumns, rows) {
-  const newest = new Map();
-  for (const row of rows) {
-    const key = keyColumns.map((column) => row[column]).join();
-    if (!newest.has(key) || newest.get(key).seq < row.seq) newest.set(key, row);
-  }
-  const updated = Object.keys(rows[0] ?? {}).filter((column) => !keyColumns.includes(column));
-  const changes = Object.fromEntries(
-    updated.map((column) => [column, sql.ref(`excluded.${column}`)]),
-  );
-  return insertAll(trx, table, [...newest.values()], (insert) =>
-    insert.onConflict((conflict) =>
-      conflict
-        .columns(keyColumns)
-        .doUpdateSet(changes)
-        .whereRef("excluded.seq", ">", `${table}.seq`),
-    ),
-  );
+/** Makes `keep(trx, rows)`, which writes so that the highest seq stands, whatever order rows arrive in. */
+function newestKeeper(table, keyColumns) {
+  const upsert = prepared((trx, rows) => {
+    const updated = Object.keys(rows[0]).filter((column) => !keyColumns.includes(column));
+    const changes = Object.fromEntries(
+      updated.map((column) => [column, sql.ref(`excluded.${column}`)]),
+    );
+    return trx
+      .insertInto(table)
+      .values(rows)
+      .onConflict((conflict) =>
+        conflict
+          .columns(keyColumns)
+          .doUpdateSet(changes)
+          .whereRef("excluded.seq", ">", `${table}.seq`),
+      );
+  });
+  return async (trx, rows) => {
+    const newest = new Map();
+    for (const row of rows) {
+      const key = keyColumns.map((column) => row[column]).join();
+      if (!newest.has(key) || newest.get(key).seq < row.seq) newest.set(key, row);
+    }
+    for (const chunk of chunksOf([...newest.values()], ROWS_A_STATEMENT)) await upsert(trx, chunk);
+  };
 }
+
+const keepCounted = newestKeeper("answers", ["attemptId", "questionId"]);
+const keepAside = newestKeeper("lateAnswers", ["attemptId", "questionId", "deviceId"]);
 
 /** Leaves out retries of answers that were stored in time, which are not late. */
 async function withoutRetries(trx, attempt, rows, reason) {
@@ -86,8 +99,8 @@ async function writeBatch(trx, saves) {
     if (!reason) counted.push(...rows);
     results.push({ attempt, reason, keptAside: late.length });
   }
-  await keepNewest(trx, "answers", ["attemptId", "questionId"], counted);
-  await keepNewest(trx, "lateAnswers", ["attemptId", "questionId", "deviceId"], aside);
+  await keepCounted(trx, counted);
+  await keepAside(trx, aside);
   return results;
 }
 

@@ -1,19 +1,24 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { isRunning, RUNNING_STATES } from "../../../../rules/examAccess.js";
 import { scorePaper } from "../../../../rules/scoring.js";
+import { prepared } from "../../../platform/database/prepared.js";
 import { isAmong } from "../../../platform/database/queries.js";
 import { paperOf } from "../papers.js";
 import { lockAttempts, readAnswers } from "./rows.js";
 
-const SWEEP_BATCH = 100;
+const SWEEP_BATCH = 50;
+
+const readRevisions = prepared((trx, ids) =>
+  trx.selectFrom("exams").select(["id", "revision"]).where(isAmong("id", ids)),
+);
+
+const storeEnding = prepared((trx, id, changes) =>
+  trx.updateTable("attempts").set(changes).where("id", "=", id),
+);
 
 /** A key may have been corrected while the attempts' lock was awaited, so the revision read with them can be old. */
 async function currentRevisions(trx, attempts) {
-  const exams = await trx
-    .selectFrom("exams")
-    .select(["id", "revision"])
-    .where(isAmong("id", [...new Set(attempts.map(({ examId }) => examId))]))
-    .execute();
+  const exams = await readRevisions(trx, [...new Set(attempts.map(({ examId }) => examId))]);
   return new Map(exams.map(({ id, revision }) => [id, revision]));
 }
 
@@ -35,7 +40,7 @@ export async function finishAttempts(trx, attempts, { now, endedBy }) {
         ? { submittedAt: attempt.deadline, endedBy: "deadline" }
         : { submittedAt: now, endedBy };
     const changes = { state: "submitted", score, unmarkedEssays, ...ending };
-    await trx.updateTable("attempts").set(changes).where("id", "=", attempt.id).execute();
+    await storeEnding(trx, attempt.id, changes);
     finished.push({ ...attempt, ...changes });
   }
   return finished;

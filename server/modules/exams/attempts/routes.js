@@ -10,7 +10,7 @@ import { attemptReply, attemptResult, attemptStatus } from "../replies.js";
 import { createAnswerWriter } from "./answerWriter.js";
 import { admitDevice, refusalForDevice } from "./devices.js";
 import { finishAttempts, finishOverdue } from "./finishing.js";
-import { lockAttempts, selectAttempts } from "./rows.js";
+import { lockAttempts, readOwnAttempt } from "./rows.js";
 import { startAttempt } from "./starting.js";
 import { describeAttempt } from "./view.js";
 import { announceViolation, recordViolation } from "./violations.js";
@@ -19,16 +19,10 @@ const allow = ["student"];
 const answers = z.array(answerInput).max(EXAM_LIMITS.questions);
 
 export function attemptRoutes(route, platform, announcer) {
-  const { db } = platform;
+  const { db, sharedCommit } = platform;
   const writeAnswers = createAnswerWriter(db);
 
-  const ownAttempt = async (caller, id) =>
-    found(
-      await selectAttempts(db)
-        .where("attempts.id", "=", id)
-        .where("studentId", "=", caller.id)
-        .executeTakeFirst(),
-    );
+  const ownAttempt = async (caller, id) => found((await readOwnAttempt(db, id, caller.id))[0]);
 
   async function upToDate({ caller, now }, id) {
     const attempt = await ownAttempt(caller, id);
@@ -67,7 +61,7 @@ export function attemptRoutes(route, platform, announcer) {
       reply: attemptReply,
     },
     async (request) => {
-      const attempt = await open(request, await startAttempt(db, request));
+      const attempt = await open(request, await startAttempt(sharedCommit, request));
       announcer.toMonitors([attempt]);
       return attempt;
     },
@@ -121,7 +115,7 @@ export function attemptRoutes(route, platform, announcer) {
       reply: attemptStatus,
     },
     async ({ caller, params, body, now }) => {
-      const outcome = await db.transaction().execute(async (trx) => {
+      const outcome = await sharedCommit(async (trx) => {
         const [attempt] = await lockAttempts(trx, [params.id]);
         found(attempt?.studentId === caller.id);
         const isFromOtherDevice = attempt.deviceId !== caller.deviceId;
@@ -143,7 +137,7 @@ export function attemptRoutes(route, platform, announcer) {
     async (request) => {
       const { caller, params, body, now } = request;
       if (body.answers.length) await save(request);
-      const submitted = await db.transaction().execute(async (trx) => {
+      const submitted = await sharedCommit(async (trx) => {
         const [attempt] = await lockAttempts(trx, [params.id]);
         found(attempt?.studentId === caller.id);
         if (isRunning(attempt) && now < attempt.deadline) {

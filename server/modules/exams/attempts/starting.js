@@ -3,6 +3,7 @@ import { deadlineFor, phaseAt } from "../../../../rules/examAccess.js";
 import { normaliseToken } from "../../../../rules/examToken.js";
 import { MINUTE } from "../../../../rules/schoolTime.js";
 import { dealPaper } from "../../../../rules/shuffling.js";
+import { prepared } from "../../../platform/database/prepared.js";
 import { addStrike, strikesOf } from "../../../platform/throttle.js";
 import { assignedExam, windowOf } from "../assignments.js";
 import { paperOf } from "../papers.js";
@@ -10,6 +11,23 @@ import { refuse } from "../refusals.js";
 
 // Ten guesses a minute at 64 million tokens take six years on average.
 const WRONG_TOKENS_A_MINUTE = 10;
+
+// The shared lock keeps the teacher from replacing questions while the first paper is dealt.
+const holdExam = prepared((trx, id) =>
+  trx.selectFrom("exams").select("id").where("id", "=", id).forShare(),
+);
+
+const insertAttempt = prepared((trx, attempt) =>
+  trx
+    .insertInto("attempts")
+    .values(attempt)
+    .onConflict((conflict) =>
+      conflict
+        .columns(["examId", "studentId"])
+        .doUpdateSet((eb) => ({ id: eb.ref("attempts.id") })),
+    )
+    .returning("id"),
+);
 
 async function tokenRefusal(trx, exam, { caller, body, now }) {
   const key = `examToken:${exam.id}:${caller.id}`;
@@ -23,36 +41,26 @@ async function tokenRefusal(trx, exam, { caller, body, now }) {
 export async function createAttempt(trx, exam, window, student, now) {
   const { questions } = await paperOf(trx, exam.id, exam.revision);
   const { questionOrder, optionOrders } = dealPaper(exam, questions, randomInt);
-  const { id } = await trx
-    .insertInto("attempts")
-    .values({
-      id: randomUUID(),
-      examId: exam.id,
-      studentId: student.id,
-      classId: student.classId,
-      deviceId: student.deviceId,
-      startedAt: now,
-      deadline: deadlineFor(window, now),
-      state: "in_progress",
-      questionOrder: JSON.stringify(questionOrder),
-      optionOrders: JSON.stringify(optionOrders),
-    })
-    .onConflict((conflict) =>
-      conflict
-        .columns(["examId", "studentId"])
-        .doUpdateSet((eb) => ({ id: eb.ref("attempts.id") })),
-    )
-    .returning("id")
-    .executeTakeFirstOrThrow();
+  const [{ id }] = await insertAttempt(trx, {
+    id: randomUUID(),
+    examId: exam.id,
+    studentId: student.id,
+    classId: student.classId,
+    deviceId: student.deviceId,
+    startedAt: now,
+    deadline: deadlineFor(window, now),
+    state: "in_progress",
+    questionOrder: JSON.stringify(questionOrder),
+    optionOrders: JSON.stringify(optionOrders),
+  });
   return id;
 }
 
 /** Returns the id of the caller's one attempt, starting it if the rules of class, window and token allow. */
-export async function startAttempt(db, request) {
+export async function startAttempt(sharedCommit, request) {
   const { caller, params, now } = request;
-  const { attemptId, refusal } = await db.transaction().execute(async (trx) => {
-    // The shared lock keeps the teacher from replacing questions while the first paper is dealt.
-    await trx.selectFrom("exams").select("id").where("id", "=", params.id).forShare().execute();
+  const { attemptId, refusal } = await sharedCommit(async (trx) => {
+    await holdExam(trx, params.id);
     const exam = await assignedExam(trx, caller, params.id);
     if (exam.attemptId) return { attemptId: exam.attemptId };
     const window = windowOf(exam);

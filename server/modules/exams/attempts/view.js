@@ -1,9 +1,19 @@
 import { isRunning } from "../../../../rules/examAccess.js";
 import { sheetOfPaper } from "../../questions/index.js";
+import { prepared } from "../../../platform/database/prepared.js";
 import { paperOf } from "../papers.js";
 
 const formulasOf = async (db, { examId, revision }) =>
   sheetOfPaper(examId, revision, (await paperOf(db, examId, revision)).questions);
+
+const [readCounted, readLate] = ["answers", "lateAnswers"].map((table) =>
+  prepared((db, id) =>
+    db
+      .selectFrom(table)
+      .select(["questionId", "choiceIndex", "text", "unsure", "seq"])
+      .where("attemptId", "=", id),
+  ),
+);
 
 function shownQuestions(attempt, paper) {
   return attempt.questionOrder.map((id, position) => {
@@ -30,16 +40,13 @@ function countKeptAside(late, answers) {
 
 /** The `attemptReply`. A finished attempt has no questions, because other classes may not have sat yet. */
 export async function describeAttempt(db, attempt, now) {
-  const ofAttempt = (table) => db.selectFrom(table).where("attemptId", "=", attempt.id);
-  const answers = await ofAttempt("answers")
-    .select(["questionId", "choiceIndex", "text", "unsure", "seq"])
-    .execute();
-  const late = await ofAttempt("lateAnswers")
-    .select(["questionId", "choiceIndex", "text", "seq"])
-    .execute();
+  const answers = await readCounted(db, attempt.id);
+  const late = await readLate(db, attempt.id);
   const keptAside = countKeptAside(late, answers);
   const countedViolations = attempt.violations
-    ? await ofAttempt("violations")
+    ? await db
+        .selectFrom("violations")
+        .where("attemptId", "=", attempt.id)
         .selectAll()
         .where("weight", "!=", "logged")
         .where("forgivenAt", "is", null)

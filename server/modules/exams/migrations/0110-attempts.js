@@ -55,7 +55,7 @@ export async function up(db) {
     "answers",
     // Only essays store their points. A choice is scored from the key, which may be corrected.
     { ...ANSWER, awardedPoints: optional("double precision"), comment: optional("text") },
-    { primaryKey: ["attemptId", "questionId"] },
+    { primaryKey: ["attemptId", "questionId"], clustered: true },
   );
   await createTable(
     db,
