@@ -16,6 +16,13 @@ export default defineConfig([
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "max-lines": ["error", 300],
       "prefer-const": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ObjectPattern:has(> RestElement) > Property[computed=true]",
+          message: "The production web build keeps a computed key in the rest object.",
+        },
+      ],
     },
   },
   {

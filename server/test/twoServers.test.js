@@ -22,7 +22,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)("two servers on one PostgreSQL", (
     const exam = await publishExam(school, { maxViolations: 1 });
     const monitor = await school.listen(school.teacher);
     await monitor.emitWithAck("watch", `exam:${exam.id}`);
-    const phone = await school.listen(school.student, other.url);
+    const phone = await school.listen(school.student, other);
     const student = onOther(school.student);
     const attempt = await startExam(student, exam);
     await student.post(`/attempts/${attempt.id}/violations`, {
@@ -48,7 +48,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)("two servers on one PostgreSQL", (
     const person = await school.signIn(school.staff);
     const there = onOther(person);
     await there.get("/me");
-    const socket = await school.listen(person, other.url);
+    const socket = await school.listen(person, other);
     await school.anonymous.post("/auth/logout", { refreshToken: person.refreshToken });
     await expect.poll(() => socket.connected).toBe(false);
     expect((await there.send("GET", "/me")).status).toBe(401);

@@ -24,15 +24,17 @@ export function checked(schema, input, part = "body") {
   throw common.invalidInput({ field: problems[0].field || part, message });
 }
 
-export const validatorCompiler =
-  ({ schema, httpPart }) =>
-  (input) => {
+export function validatorCompiler({ schema, httpPart }) {
+  // Compiled on first use, since most routes are not called on most days.
+  let compiled;
+  return (input) => {
     try {
-      return { value: checked(schema, input ?? {}, httpPart) };
+      return { value: checked((compiled ??= z.compile(schema)), input ?? {}, httpPart) };
     } catch (error) {
       return { error };
     }
   };
+}
 
 function idParamsOf(url) {
   const names = [...url.matchAll(/:(\w+)/g)].map(([, name]) => name);

@@ -83,8 +83,8 @@ export async function startServer({
     },
 
     /** A connected socket. What it hears gathers in `events`, as `[name, payload]`. */
-    async listen(client, url = server.url) {
-      const socket = io(url, {
+    async listen(client, { url } = {}) {
+      const socket = io(url ?? server.url, {
         path: "/api/socket",
         transports: ["websocket"],
         reconnection: false,
