@@ -88,6 +88,8 @@ export async function buildApp(config, { clock = systemClock, logger = { level: 
     // Closing lets requests in flight finish; a 503 in Fastify's own format is not needed for that.
     return503OnClosing: false,
   });
+  // A connection that was busy at the close would otherwise idle for 72 seconds, and hold it up.
+  app.addHook("preClose", async () => void (app.server.keepAliveTimeout = 1));
   app.decorateRequest("now", 0);
   app.decorateRequest("caller", null);
   app.decorateRequest("language", {
