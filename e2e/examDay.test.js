@@ -146,3 +146,25 @@ test("on plain HTTP the runner fills the screen, refuses a paste and notices the
   expect(await essay.inputValue()).toBe("Daun hijau");
   await expect.poll(() => attemptOf(school, exam)).toMatchObject({ violations: 2, answered: 1 });
 });
+
+test("the exam follows the teacher to another device, and reopens after a mistaken submit", async () => {
+  const { exam, page } = await sit({}, { prepare: withoutFullScreen });
+  await page.radio(/4/).click();
+  await expect.poll(() => attemptOf(school, exam)).toMatchObject({ answered: 1 });
+  const path = `/attempts/${(await attemptOf(school, exam)).id}`;
+  const spare = await visit(school, { as: school.student, path, prepare: withoutFullScreen });
+  await spare.sees(/open on another device/);
+  await page.sees(/Opened on another device/);
+
+  await school.teacher.post(`${path}/move`, { reason: "Baterai habis" });
+  await page.sees(/Your teacher moved this exam/);
+  expect(await spare.radio(/4/).isChecked()).toBe(true);
+  await spare.button("Next").click();
+  await spare.button("Finish").click();
+  await spare.button("Submit").click();
+  await spare.sees("Your answers are submitted");
+
+  await school.teacher.post(`${path}/reopen`, { reason: "Salah tekan" });
+  await spare.radio(/Bandung/).click();
+  await expect.poll(() => attemptOf(school, exam)).toMatchObject({ answered: 2, violations: 0 });
+});
