@@ -24,7 +24,7 @@ async function compress(file) {
   writeFileSync(
     `${file}.br`,
     await promisify(zlib.brotliCompress)(bytes, {
-      params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 },
+      params: { [zlib.constants.BROTLI_PARAM_QUALITY]: file.endsWith(".js") ? 11 : 9 },
     }),
   );
 }
