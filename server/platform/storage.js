@@ -55,3 +55,15 @@ export async function withExistingDatabase(config, work) {
     await db.destroy();
   }
 }
+
+/** Runs a command's `work(db, config)` on the school that the settings point to, which must exist. */
+export async function withSchool(work) {
+  const config = await readStoredConfig();
+  return withExistingDatabase(config, (db) => {
+    if (db) return work(db, config);
+    const place = config.databaseUrl ? "at DATABASE_URL" : `in ${config.dataDir}`;
+    throw new OperatorError(
+      `There is no school ${place}. Use the same DATA_DIR and DATABASE_URL as the server.`,
+    );
+  });
+}

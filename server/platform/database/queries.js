@@ -23,10 +23,10 @@ export async function insertAll(db, table, rows, finish = (query) => query) {
 export const isAmong = (column, values) =>
   values.length ? sql`${sql.ref(column)} in (${sql.join(values)})` : sql`1 = 0`;
 
-/** A case-blind search in which % and _ are plain characters. */
+/** A case-blind search of a column or an expression, in which % and _ are plain characters. */
 export function contains(column, typed) {
   const pattern = `%${typed.replace(/[!%_]/g, "!$&")}%`;
-  return sql`lower(${sql.ref(column)}) like lower(${pattern}) escape '!'`;
+  return sql`lower(${typeof column === "string" ? sql.ref(column) : column}) like lower(${pattern}) escape '!'`;
 }
 
 /** Groups rows into a Map by one column. */

@@ -9,7 +9,7 @@ export const mediaFolderOf = (config) => path.join(config.dataDir, "media");
 
 export const mediaFileOf = (config, key) => path.join(mediaFolderOf(config), key.slice(0, 2), key);
 
-async function writeDurably(file, bytes) {
+export async function writeDurably(file, bytes) {
   await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
   await writeFile(file, bytes, { flush: true, mode: 0o600 });
   // A new file's name survives a power cut only once its folder is synced. Windows has no such call.
