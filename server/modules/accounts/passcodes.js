@@ -1,3 +1,4 @@
+import { randomInt } from "node:crypto";
 import { hash, verify } from "@node-rs/argon2";
 import pLimit from "p-limit";
 import { common } from "../../platform/refusals.js";
@@ -19,4 +20,18 @@ export async function passcodeMatches(passcodeHash, passcode) {
   if (passcodeHash) return queued(() => verify(passcodeHash, passcode));
   await hashPasscode(passcode);
   return false;
+}
+
+// Nothing that reads as something else on a printed card: no 0, o, 1, l or i.
+const CARD_ALPHABET = "abcdefghjkmnpqrstuvwxyz23456789";
+const CARD_LENGTH = 8;
+const oneCardAtATime = pLimit(1);
+
+/** A passcode for a login card. Cards take one of the two hashing places, and sign-ins keep the other. */
+export async function inventPasscode() {
+  const passcode = Array.from(
+    { length: CARD_LENGTH },
+    () => CARD_ALPHABET[randomInt(CARD_ALPHABET.length)],
+  ).join("");
+  return { passcode, passcodeHash: await oneCardAtATime(hashPasscode, passcode) };
 }

@@ -3,8 +3,11 @@ import { z } from "zod";
 import { ROLES } from "../../../rules/roles.js";
 import { isUniqueViolation } from "../../platform/database/faults.js";
 import { insertAll, inTransaction } from "../../platform/database/queries.js";
+import { requireRows } from "../../platform/database/references.js";
 import { enrol } from "./enrolments.js";
 import { refuse } from "./refusals.js";
+
+const NUMBERS = ["studentNumber", "employeeNumber"];
 
 export const profileReply = z.object({
   id: z.string(),
@@ -36,10 +39,32 @@ export const readProfile = (db, id) =>
 /** For `.catch`: says which sign-in name a write collided on. */
 export function explainTakenName(error) {
   if (!isUniqueViolation(error)) throw error;
-  throw error.message.includes("email") ? refuse.emailTaken() : refuse.studentNumberTaken();
+  const column = ["email", ...NUMBERS].find((name) => error.message.includes(name));
+  throw column ? refuse[`${column}Taken`]() : error;
 }
 
-/** Adds people with their accounts. Each needs a name, a role and a `passcodeHash`. Returns the profile rows. */
+/** Either number signs in, so one person's student number must not be another's employee number. */
+export async function requireOwnNumber(db, person) {
+  for (const [own, other] of [NUMBERS, NUMBERS.toReversed()]) {
+    if (!person[own]) continue;
+    const holder = await db
+      .selectFrom("profiles")
+      .select("id")
+      .where(other, "=", person[own])
+      .executeTakeFirst();
+    if (holder && holder.id !== person.id) throw refuse[`${own}Taken`]();
+  }
+}
+
+export const requireCurrentClass = (db, classId) =>
+  requireRows(db, {
+    table: "classes",
+    ids: [classId],
+    field: "classId",
+    narrow: (query) => query.where("archivedAt", "is", null),
+  });
+
+/** Adds people with their accounts. Each needs a name and a role, and to sign in a `passcodeHash`. Returns the profile rows. */
 export function addPeople(db, people, now) {
   const profiles = people.map((person) => ({
     id: randomUUID(),
@@ -51,7 +76,7 @@ export function addPeople(db, people, now) {
     classId: (person.role === "student" && person.classId) || null,
     createdAt: now,
   }));
-  const accounts = people.map(({ email, passcodeHash, passcodeIssued = true }, index) => ({
+  const accounts = people.map(({ email, passcodeHash = "", passcodeIssued = true }, index) => ({
     id: profiles[index].authId,
     email: email ?? null,
     passcodeHash,

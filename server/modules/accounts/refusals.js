@@ -1,3 +1,4 @@
+import { NO_SIGN_IN_NAME } from "../../../rules/inputs/accounts.js";
 import { defineRefusals } from "../../platform/refusals.js";
 
 export const refuse = defineRefusals({
@@ -30,6 +31,46 @@ export const refuse = defineRefusals({
     "Nomor siswa ini sudah dipakai",
     "This student number is already in use",
     "studentNumber",
+  ],
+  employeeNumberTaken: [
+    409,
+    "Nomor pegawai ini sudah dipakai",
+    "This employee number is already in use",
+    "employeeNumber",
+  ],
+  noSignInName: [400, ...NO_SIGN_IN_NAME, "email"],
+  lastAdmin: [
+    409,
+    "Ini admin terakhir. Angkat admin lain yang dapat masuk dahulu",
+    "This is the last admin. First appoint another who can sign in",
+  ],
+  auditNeedsAdmin: [
+    400,
+    "Hak audit hanya untuk admin",
+    "Only an admin can have audit rights",
+    "canAudit",
+  ],
+  erased: [409, "Data orang ini sudah dihapus", "This person's data has been erased"],
+  ownCard: [
+    409,
+    "Ganti kode sandi Anda sendiri di halaman Saya",
+    "Change your own passcode in Me",
+    "profileIds",
+  ],
+  passkeysUnavailable: [
+    409,
+    "Passkey memerlukan alamat HTTPS sekolah (PUBLIC_URL). Pakai kode sandi",
+    "Passkeys need the school's HTTPS address (PUBLIC_URL). Use your passcode",
+  ],
+  passkeyRejected: [
+    403,
+    "Passkey ini tidak dikenal atau waktunya habis. Coba lagi, atau pakai kode sandi",
+    "This passkey is not known, or it took too long. Try again, or use your passcode",
+  ],
+  tooManyPasskeys: [
+    409,
+    "Maksimal {{limit}} passkey. Hapus salah satu dahulu",
+    "At most {{limit}} passkeys. Remove one first",
   ],
   setupLinkSpent: [403, "Tautan ini tidak berlaku lagi", "This link is no longer valid"],
 });

@@ -9,7 +9,7 @@ import { hashPasscode } from "./passcodes.js";
 import { readProfile } from "./profiles.js";
 import { refuse } from "./refusals.js";
 import { sessionReply, useCookie } from "./sessions.js";
-import { authenticate, isRightPasscode, selectAccount } from "./signIn.js";
+import { authenticate, confirmPasscode } from "./signIn.js";
 
 const loginInput = z
   .object({
@@ -30,7 +30,7 @@ export function signInRoutes(route, { db, config, realtime }, sessions) {
   route(
     "POST /auth/login",
     {
-      summary: "Sign in with an email address or a student number",
+      summary: "Sign in with an email address, or a student or employee number",
       allow: ANYONE,
       body: loginInput,
       reply: sessionReply,
@@ -72,12 +72,9 @@ export function signInRoutes(route, { db, config, realtime }, sessions) {
       body: z.object({ currentPasscode: verbatim(128).min(1), passcode }),
       reply: DONE,
     },
-    async ({ caller, body, now }) => {
-      const account = await selectAccount(db, caller.deviceId)
-        .where("profiles.id", "=", caller.id)
-        .executeTakeFirstOrThrow();
-      if (!(await isRightPasscode(db, account, body.currentPasscode, now)))
-        throw refuse.wrongPasscode();
+    async (request) => {
+      const { caller, body } = request;
+      const account = await confirmPasscode(db, request, body.currentPasscode);
       if (body.passcode === body.currentPasscode) throw refuse.samePasscode();
       const passcodeHash = await hashPasscode(body.passcode);
       await db.transaction().execute(async (trx) => {
@@ -89,6 +86,9 @@ export function signInRoutes(route, { db, config, realtime }, sessions) {
           .returning("id")
           .executeTakeFirst();
         if (!changed) throw refuse.wrongPasscode();
+        // Anyone who saw the login card could have added one.
+        if (account.passcodeIssued)
+          await trx.deleteFrom("passkeys").where("accountId", "=", account.id).execute();
         await trx
           .deleteFrom("sessions")
           .where("profileId", "=", caller.id)

@@ -1,2 +1,2 @@
-export { changeRegister, selectCurrent } from "./register.js";
+export { addToCatalogue, changeRegister, selectCurrent } from "./register.js";
 export { readSchool, writeSchool } from "./settings.js";

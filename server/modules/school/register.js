@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { insertAll } from "../../platform/database/queries.js";
 import { writeSetting } from "../../platform/settings.js";
 
 /**
@@ -12,3 +14,10 @@ export const changeRegister = (db, work) =>
 
 export const selectCurrent = (db, table) =>
   db.selectFrom(table).selectAll().where("archivedAt", "is", null).orderBy("name");
+
+/** Adds rows to "classes" or "subjects", and returns their ids by name. */
+export async function addToCatalogue(db, table, entries) {
+  const rows = entries.map((entry) => ({ ...entry, id: randomUUID() }));
+  await insertAll(db, table, rows);
+  return new Map(rows.map(({ id, name }) => [name, id]));
+}

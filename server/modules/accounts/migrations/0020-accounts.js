@@ -14,6 +14,7 @@ export async function up(db) {
     {
       id: key,
       email: optional("text"),
+      // Empty until the person is given a passcode.
       passcodeHash: required("text"),
       // True while the passcode is one that the school handed out.
       passcodeIssued: required("boolean"),
@@ -37,9 +38,10 @@ export async function up(db) {
       active: required("boolean", true),
       canAudit: required("boolean", false),
       createdAt: required("bigint"),
+      erasedAt: optional("bigint"),
     },
     {
-      unique: [["authId"], ["studentNumber"]],
+      unique: [["authId"], ["studentNumber"], ["employeeNumber"]],
       indexes: [["classId"], ["role", "name", "id"], ["name", "id"]],
     },
   );

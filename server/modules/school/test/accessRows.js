@@ -38,6 +38,8 @@ const SCHOOL = { name: "SMP Baru", timeZone: "Asia/Makassar" };
 export const rows = {
   "GET /school": { may: EVERYONE },
   "PUT /school": { may: ["admin"], prepare: () => ({ body: SCHOOL }) },
+  "GET /school/checklist": { may: ["admin"] },
+  "PUT /school/checklist": { may: ["admin"], prepare: () => ({ body: { isHidden: true } }) },
   "GET /school/logo/:key": {
     may: EVERYONE,
     async prepare({ admin }) {
