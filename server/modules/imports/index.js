@@ -1,0 +1,2 @@
+export { describePlan, storeImport } from "./importing.js";
+export { people } from "./people/index.js";
