@@ -1,0 +1,4 @@
+export const rows = {
+  "GET /backups": { may: ["admin"] },
+  "POST /backups": { may: ["admin"] },
+};
