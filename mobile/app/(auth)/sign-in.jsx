@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { DemoSignIn } from "../../components/accounts/DemoSignIn";
+import { PasskeySignIn } from "../../components/accounts/PasskeySignIn";
 import { WelcomePage } from "../../components/accounts/WelcomePage";
 import { Form, PasscodeField, SubmitButton, TextField } from "../../components/form";
 import { Detail } from "../../components/kit";
@@ -37,6 +38,7 @@ export default function SignIn() {
         />
         <SubmitButton look="light" label={t("accounts.signIn")} />
       </Form>
+      <PasskeySignIn />
       {school.isDemo ? (
         <DemoSignIn />
       ) : (

@@ -1,8 +1,13 @@
+import { useState } from "react";
+import { Image, StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
-import { color } from "../../constants/tokens";
+import { mediaKeyOf } from "../../../rules/media.js";
+import { SERVER_URL } from "../../config";
+import { color, outlined, radius } from "../../constants/tokens";
+import { useSchool } from "../../stores/session";
 
 /** A seedling that grows from an open book. */
-export const Emblem = ({ diameter }) => (
+const Seedling = ({ diameter }) => (
   <Svg width={diameter} height={diameter} viewBox="0 0 100 100" aria-hidden>
     <Circle cx={50} cy={50} r={47} fill={color.cream} stroke={color.navy} strokeWidth={6} />
     <Path
@@ -15,3 +20,33 @@ export const Emblem = ({ diameter }) => (
     />
   </Svg>
 );
+
+/** The school's logo, or the app's own emblem where there is none or it cannot be loaded. */
+export function Emblem({ diameter }) {
+  const { logoUrl } = useSchool();
+  const [failedUrl, setFailedUrl] = useState(null);
+  if (!logoUrl || logoUrl === failedUrl) return <Seedling diameter={diameter} />;
+  return (
+    <View aria-hidden style={[styles.ring, { width: diameter, height: diameter }]}>
+      <Image
+        source={{ uri: `${SERVER_URL}/api/school/logo/${mediaKeyOf(logoUrl)}` }}
+        resizeMode="contain"
+        onError={() => setFailedUrl(logoUrl)}
+        style={styles.logo}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    ...outlined,
+    borderRadius: radius.round,
+    backgroundColor: color.white,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+  },
+  // Small enough for a square logo's corners to stay within the ring.
+  logo: { width: "72%", height: "72%" },
+});
