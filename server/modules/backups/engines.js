@@ -1,5 +1,6 @@
 // The few steps of a backup and a restore that each database spells its own way.
 import { sql } from "kysely";
+import { readPage } from "../../platform/http/paging.js";
 
 const PAGE_ROWS = 500;
 
@@ -8,12 +9,19 @@ const sqlite = {
   beginSnapshot: (db) => sql`begin deferred`.execute(db),
 
   async *pagesOf(db, table) {
-    for (let after = 0; ;) {
-      const { rows } = await sql`select rowid as "_position", * from ${sql.id(table)}
-        where rowid > ${after} order by rowid limit ${sql.lit(PAGE_ROWS)}`.execute(db);
-      if (!rows.length) return;
-      after = rows.at(-1)._position;
-      yield rows.map(({ _position, ...row }) => row);
+    // A clustered table has no rowid, and is stored in the order of its key.
+    const { rows: keyColumns } = await sql`select name from pragma_table_info(${table})
+      where pk and (select wr from pragma_table_list(${table})) order by pk`.execute(db);
+    const order = keyColumns.length ? keyColumns.map(({ name }) => name) : ["rowid"];
+    const query = db
+      .selectFrom(table)
+      .selectAll()
+      .select(keyColumns.length ? [] : order);
+    for (let after; ;) {
+      const { items } = await readPage(query, { cursor: after, limit: PAGE_ROWS }, order);
+      if (!items.length) return;
+      after = order.map((column) => items.at(-1)[column]);
+      yield items.map(({ rowid, ...row }) => row);
     }
   },
 

@@ -4,7 +4,9 @@ import { describeError } from "../log.js";
 
 /** A Socket.IO adapter that carries events between the servers of one PostgreSQL database. */
 export async function relayBetweenServers(pool, log) {
-  const errorHandler = (error) => log.warn(describeError(error), "Socket relay failed");
+  // While the server stops, the adapter's farewell may find the pool already closed.
+  const errorHandler = (error) =>
+    pool.ending || log.warn(describeError(error), "Socket relay failed");
 
   // The adapter's own table, for events too large for NOTIFY. The lock is for servers that start together.
   await pool.query(`select pg_advisory_xact_lock(1);
