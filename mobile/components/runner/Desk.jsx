@@ -7,6 +7,7 @@ import { color, size, space } from "../../constants/tokens";
 import { useKeys } from "../../hooks/useKeys";
 import { useLatest } from "../../hooks/useLatest";
 import { usePaperImages } from "../../hooks/usePaperImages";
+import { useTabLoop } from "../../hooks/useTabLoop";
 import { useWide } from "../../hooks/useWide";
 import { feelTap, tell } from "../../services/feedback";
 import { Button, ButtonRow, Detail, Dialog, Heading } from "../kit";
@@ -62,6 +63,7 @@ export function Desk({ sitting, paper, isHidden }) {
   );
 
   useBackButton(() => (overlay ? close() : tell(t("runner.cannotLeave"))));
+  useTabLoop();
   useKeys((key) => {
     if (key === "Escape") close();
     if (overlay || isHidden) return;
