@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { formatNumber, formatPeriod } from "../../services/formats";
-import { Badge, ListRow, Title } from "../kit";
+import { Badge, ListRow, Figure } from "../kit";
 
 const TONES = {
   upcoming: "info",
@@ -26,7 +26,7 @@ export function AssignedExamRow({ exam }) {
         formatPeriod(exam.opensAt, exam.closesAt),
       ]}
       badges={<Badge tone={TONES[state]} label={t(`exams.states.${state}`)} />}
-      trailing={gradeScore === null ? null : <Title role="none">{formatNumber(gradeScore)}</Title>}
+      trailing={gradeScore === null ? null : <Figure>{formatNumber(gradeScore)}</Figure>}
     />
   );
 }

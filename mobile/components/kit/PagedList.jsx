@@ -29,10 +29,11 @@ export function RowList({
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderRow(item, index)}
       contentContainerStyle={[usePageFrame(), styles.rows]}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(query.refetch)}
       ListHeaderComponent={
-        <Column gap="sm">
+        <Column style={header && styles.header}>
           {header}
           <StaleNotice query={query} />
         </Column>
@@ -56,10 +57,14 @@ export function PagedList({ pages, searchable, header, empty, ...list }) {
       items={query.data?.pages.flatMap((page) => page.items)}
       empty={search ? t("common.noMatch") : empty}
       header={
-        <>
-          {header}
-          {searchable ? <SearchBox value={typed} onChangeText={setTyped} /> : null}
-        </>
+        searchable ? (
+          <>
+            {header}
+            <SearchBox value={typed} onChangeText={setTyped} />
+          </>
+        ) : (
+          header
+        )
       }
       onEndReached={loadMore}
       ListFooterComponent={
@@ -78,4 +83,4 @@ export function PagedList({ pages, searchable, header, empty, ...list }) {
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: space.sm } });
+const styles = StyleSheet.create({ rows: { gap: space.sm }, header: { marginBottom: space.sm } });

@@ -39,6 +39,7 @@ export function Screen({
             <ScrollView
               ref={scrollRef}
               contentContainerStyle={frame}
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
             >

@@ -15,6 +15,8 @@ function Styled({ base, tone, bold, center, style, ...text }) {
 export const Title = (props) => (
   <Styled base={styles.title} role="heading" aria-level={1} {...props} />
 );
+/** A number as large as a title, such as a score. */
+export const Figure = (props) => <Styled base={styles.title} {...props} />;
 export const Heading = (props) => <Styled base={styles.heading} {...props} />;
 export const Body = (props) => <Styled base={styles.body} {...props} />;
 export const Detail = (props) => <Styled base={styles.detail} {...props} />;

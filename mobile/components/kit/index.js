@@ -18,4 +18,4 @@ export { Stepper } from "./Stepper";
 export { Table } from "./Table";
 export { Tap } from "./Tap";
 export { SearchBox, TextBox } from "./TextBox";
-export { Body, Detail, Heading, Title } from "./Typography";
+export { Body, Detail, Figure, Heading, Title } from "./Typography";

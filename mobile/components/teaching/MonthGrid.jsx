@@ -6,7 +6,7 @@ import { WEEKDAY_NAMES } from "../../../rules/timetable.js";
 import { color, outlined, size, space, textSize, tone } from "../../constants/tokens";
 import { useWide } from "../../hooks/useWide";
 import { formatDay, schoolToday } from "../../services/formats";
-import { Badge, Detail, Row, Tap } from "../kit";
+import { Badge, Column, Detail, Row, Tap } from "../kit";
 
 const TITLES_SHOWN = 2;
 
@@ -24,28 +24,29 @@ function DayCell({ date, exams, isChosen, onPress }) {
   const isToday = date === schoolToday();
   return (
     <Tap
-      aria-label={label.filter(Boolean).join(", ")}
       aria-pressed={isChosen}
       onPress={onPress}
       style={[styles.cell, styles.day, warns && styles.warned, isChosen && outlined]}
     >
-      <Row between gap="none">
-        <Detail bold={isToday} tone={isToday ? "light" : "info"} style={isToday && styles.today}>
-          {Number(date.slice(8))}
-        </Detail>
-        {warns ? <TriangleAlert color={color.amber} size={textSize.sm} aria-hidden /> : null}
-      </Row>
-      {isWide &&
-        exams.slice(0, TITLES_SHOWN).map(({ id, title }) => (
-          <Detail key={id} numberOfLines={1} style={styles.title}>
-            {title}
+      <Column gap="xs" role="img" aria-label={label.filter(Boolean).join(", ")}>
+        <Row between gap="none">
+          <Detail bold={isToday} tone={isToday ? "light" : "info"} style={isToday && styles.today}>
+            {Number(date.slice(8))}
           </Detail>
-        ))}
-      {exams.length > (isWide ? TITLES_SHOWN : 0) ? (
-        <Row>
-          <Badge label={isWide ? `+${exams.length - TITLES_SHOWN}` : String(exams.length)} />
+          {warns ? <TriangleAlert color={color.amber} size={textSize.sm} aria-hidden /> : null}
         </Row>
-      ) : null}
+        {isWide &&
+          exams.slice(0, TITLES_SHOWN).map(({ id, title }) => (
+            <Detail key={id} numberOfLines={1} style={styles.title}>
+              {title}
+            </Detail>
+          ))}
+        {exams.length > (isWide ? TITLES_SHOWN : 0) ? (
+          <Row>
+            <Badge label={isWide ? `+${exams.length - TITLES_SHOWN}` : String(exams.length)} />
+          </Row>
+        ) : null}
+      </Column>
     </Tap>
   );
 }

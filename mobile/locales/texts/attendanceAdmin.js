@@ -60,6 +60,7 @@ export default {
     "Choose a clear selfie as the reference.",
   ],
   useNextSelfie: ["Pakai swafoto berikutnya", "Use their next selfie"],
+  editLocation: ["Ubah lokasi", "Edit location"],
   newLocation: ["Lokasi baru", "New location"],
   useMyPosition: ["Pakai posisi saya", "Use my position"],
   position: ["Posisi", "Position"],

@@ -17,6 +17,7 @@ export default {
     announcement: ["Tulis pengumuman", "Write an announcement"],
     agenda: ["Tambah agenda", "Add to the agenda"],
   },
+  edit: ["Ubah info", "Edit item"],
   write: ["Info baru", "New item"],
   itemTitle: ["Judul", "Title"],
   body: ["Isi", "Text"],

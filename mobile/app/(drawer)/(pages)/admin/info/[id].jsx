@@ -11,7 +11,7 @@ export default function EditInfo() {
   const isNew = id === "new";
   const query = useQuery({ ...infoById(id), enabled: !isNew });
   return (
-    <Screen title={t(isNew ? "info.write" : "common.edit")} backTo="/admin/info">
+    <Screen title={t(isNew ? "info.write" : "info.edit")} backTo="/admin/info">
       {isNew ? (
         <InfoForm item={{ kind }} />
       ) : (

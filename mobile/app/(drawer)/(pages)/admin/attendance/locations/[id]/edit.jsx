@@ -12,7 +12,7 @@ export default function EditLocation() {
   const query = useQuery({ ...locations.byId(id), enabled: !isNew });
   return (
     <Screen
-      title={t(isNew ? "attendanceAdmin.newLocation" : "common.edit")}
+      title={t(isNew ? "attendanceAdmin.newLocation" : "attendanceAdmin.editLocation")}
       backTo="/admin/attendance/locations"
     >
       {isNew ? (
