@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { z } from "zod";
 import { levelOf } from "../../../rules/analysis/hints.js";
+import { RUNNING_STATES } from "../../../rules/examAccess.js";
 import { id, timestamp } from "../../../rules/inputs/fields.js";
 import { TEACHING_ROLES } from "../../../rules/roles.js";
 import { contains, groupedBy, isAmong } from "../../platform/database/queries.js";
@@ -47,7 +48,8 @@ async function withDifficulty(db, questions) {
   const finished = db
     .selectFrom("attempts")
     .where(isAmong("attempts.examId", [...new Set(questions.map(({ examId }) => examId))]))
-    .where("state", "in", ["submitted", "graded"]);
+    // Naming the finished states would make SQLite read every attempt by its state.
+    .where("state", "not in", RUNNING_STATES);
   const sittings = await finished
     .select((eb) => ["examId", eb.fn.countAll().as("count")])
     .groupBy("examId")
