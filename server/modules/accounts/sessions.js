@@ -22,7 +22,7 @@ export const useCookie = z.boolean().default(false);
  * A refresh token is "<session>.<generation>.<signature>". It can be made again from the session
  * row, so a refresh whose reply was lost is answered with the very same token.
  */
-export function createSessions({ db, callers, realtime, config }, secret) {
+export function createSessions({ db, sharedCommit, callers, realtime, config }, secret) {
   function tokenFor({ id, generation }) {
     const name = `${id}.${generation}`;
     return `${name}.${createHmac("sha256", secret).update(name).digest("base64url")}`;
@@ -81,7 +81,7 @@ export function createSessions({ db, callers, realtime, config }, secret) {
         generation: 0,
         expiresAt: request.now + SESSION_MS,
       };
-      await db.transaction().execute(async (trx) => {
+      await sharedCommit(async (trx) => {
         const account = await trx
           .selectFrom("accounts")
           .select("passcodeHash")
