@@ -34,7 +34,7 @@ export function DayColumns({ dates, lessons, clock, isHomeroom }) {
         small
         look="outlined"
         icon={CalendarCog}
-        label={t("common.edit")}
+        label={t("teaching.changeShort")}
         aria-label={t("teaching.changeNamed", {
           lesson: `${lessonName(lesson)}, ${lessonTime(lesson)}`,
         })}

@@ -22,6 +22,7 @@ export default {
   substituteIs: ["Pengganti: {{name}}", "Substitute: {{name}}"],
   rollCalled: ["Sudah diabsen", "Roll called"],
 
+  changeShort: ["Ubah", "Change"],
   changeNamed: ["Ubah {{lesson}}", "Change {{lesson}}"],
   plan: ["Pada tanggal ini", "On this date"],
   plans: {
