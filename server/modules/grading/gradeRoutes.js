@@ -12,7 +12,7 @@ import { publishSelection } from "./publishing.js";
 import { refuse } from "./refusals.js";
 import { counted, gradeReply, paperReply } from "./replies.js";
 import { attemptsOf } from "./rescoring.js";
-import { markedPaper } from "./reviews.js";
+import { hasRemedialToSit, markedPaper } from "./reviews.js";
 import { selectGrades } from "./gradeRows.js";
 
 const READERS = ["student", ...TEACHING_ROLES];
@@ -84,8 +84,10 @@ export function gradeRoutes(route, platform) {
       reply: paperReply,
     },
     async (request) => {
-      const { releasedId, examId, studentId, title } = await visibleGrade(db, request);
+      const grade = await visibleGrade(db, request);
+      const { releasedId, examId, studentId, title } = grade;
       if (!releasedId) throw refuse.reviewNotReleased();
+      if (await hasRemedialToSit(db, grade, request.now)) throw refuse.remedialFirst();
       const attempt = attemptsOf(db, examId).selectAll().where("studentId", "=", studentId);
       return markedPaper(db, found(await attempt.executeTakeFirst()), title);
     },

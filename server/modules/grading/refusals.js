@@ -38,6 +38,11 @@ export const refuse = defineRefusals({
     "closesAt: This time has passed",
     "closesAt",
   ],
+  remedialFirst: [
+    403,
+    "Pembahasan terbuka setelah kamu mengerjakan remedial",
+    "The answers open once you have sat your remedial",
+  ],
   reviewNotReleased: [
     403,
     "Gurumu belum membuka pembahasan ujian ini",

@@ -1,6 +1,17 @@
 import { pointsFor } from "../../../rules/scoring.js";
 import { readAnswers, readPaper } from "../exams/index.js";
 import { logGrading } from "./grades.js";
+import { byStudent, remedialsOf, standingsIn } from "./standings.js";
+
+/** A remedial repeats its original's questions, so a review would give its keys away. */
+export async function hasRemedialToSit(db, { examId, originalId, studentId }, now) {
+  for (const remedial of await remedialsOf(db, [originalId ?? examId])) {
+    if (remedial.status === "draft") continue;
+    const standing = byStudent(await standingsIn(db, remedial, now)).get(studentId);
+    if (["waiting", "running"].includes(standing?.status)) return true;
+  }
+  return false;
+}
 
 export const isReviewReleased = async (db, examId) =>
   Boolean(
