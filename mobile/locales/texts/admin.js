@@ -13,7 +13,7 @@ export default {
     daily: ["Sehari-hari", "Day to day"],
     records: ["Pengaturan dan catatan", "Settings and records"],
     locations: ["Lokasi presensi dan QR", "Attendance locations and QR"],
-    reviews: ["Tinjau swafoto", "Review selfies"],
+    reviews: ["Tinjau presensi", "Review queue"],
   },
   checklist: {
     title: ["Siapkan sekolah ({{done}}/{{total}})", "Set up the school ({{done}}/{{total}})"],

@@ -34,7 +34,7 @@ export default {
   shuffleOptions: ["Acak urutan pilihan", "Shuffle the options"],
   showResult: ["Tampilkan skor begitu dikumpulkan", "Show the score right after submitting"],
   maxViolations: ["Pelanggaran sebelum terkunci", "Violations before the lock"],
-  passMark: ["Nilai ketuntasan (opsional)", "Pass mark (optional)"],
+  passMark: ["KKM (opsional)", "Pass mark (optional)"],
   coAuthors: ["Penyusun lain", "Co-authors"],
   addCoAuthor: ["Tambah guru…", "Add a teacher…"],
   coAuthorHint: [
@@ -44,8 +44,8 @@ export default {
   removePerson: ["Hapus {{name}}", "Remove {{name}}"],
   questions: ["Soal", "Questions"],
   frozen: [
-    "Siswa sudah mulai, jadi hanya kata-kata soal yang dapat diubah. Kunci diperbaiki di halaman Kunci jawaban.",
-    "Students have started, so only the wording can change. Keys are corrected on the Answer keys page.",
+    "Siswa sudah mulai, jadi hanya kata-kata soal yang dapat diubah. Kunci diperbaiki di halaman Koreksi kunci.",
+    "Students have started, so only the wording can change. Keys have a page of their own, Correct keys.",
   ],
   addChoice: ["Tambah pilihan ganda", "Add multiple choice"],
   addEssay: ["Tambah uraian", "Add an essay"],
@@ -101,7 +101,7 @@ export default {
     monitor: ["Pantau langsung", "Live monitor"],
     people: ["Peserta, susulan dan pengawas", "Students, make-ups and proctors"],
     gradebook: ["Buku nilai", "Gradebook"],
-    keys: ["Kunci jawaban", "Answer keys"],
+    keys: ["Koreksi kunci", "Correct keys"],
     analysis: ["Analisis soal", "Item analysis"],
     copy: ["Salin ke kelas atau tanggal lain", "Copy to other classes or dates"],
     export: ["Cetak dan ekspor soal", "Print and export the questions"],

@@ -61,14 +61,12 @@ export function locationRoutes(route, { db, config }) {
     { summary: "Add a location", allow, body: locationInput, reply: locationReply },
     (request) =>
       write(request, "location.saved", (trx) =>
-        trx
-          .insertInto(TABLE)
-          .values({
-            ...request.body,
-            id: randomUUID(),
-            qrSecret: newSecret(),
-            createdAt: request.now,
-          }),
+        trx.insertInto(TABLE).values({
+          ...request.body,
+          id: randomUUID(),
+          qrSecret: newSecret(),
+          createdAt: request.now,
+        }),
       ),
   );
 
