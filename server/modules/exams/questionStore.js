@@ -44,12 +44,23 @@ function tidied(question) {
   };
 }
 
+/** Stored answers point at places, so an option that changes place would change what was answered. */
+function movesAnOption(old, edited) {
+  const contentsOf = ({ options, optionImageUrls }) =>
+    options.map((words, index) => `${optionImageUrls[index] ?? ""} ${words}`);
+  const before = contentsOf(old);
+  return contentsOf(edited).some(
+    (content, index) => content !== before[index] && before.includes(content),
+  );
+}
+
 const onlyWordingDiffers = (stored, edited) =>
   stored.length === edited.length &&
   stored.every(
     (old, index) =>
       (edited[index].id ?? old.id) === old.id &&
       edited[index].options.length === old.options.length &&
+      !movesAnOption(old, edited[index]) &&
       ["kind", "points", "correctIndex"].every((field) => edited[index][field] === old[field]),
   );
 

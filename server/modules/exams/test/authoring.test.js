@@ -82,6 +82,7 @@ test("after the first attempt only wording can change", async () => {
   for (const questions of [
     [second, first],
     [first],
+    [{ ...first, options: ["4", "3", "5"] }, second],
     [{ ...first, correctIndex: 0 }, second],
     [{ ...first, points: 9 }, second],
   ]) {
